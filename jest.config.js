@@ -1,0 +1,55 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@op-engineering',
+  '@shopify',
+  '@expo',
+  'expo',
+  'lucide-react-native',
+  'edn-data',
+  'node-diff3',
+  'p-limit',
+  'uuid',
+  'yocto-queue',
+];
+
+const sharedOptions = {
+  transform: {'\\.(m?js|jsx|tsx?)$': ['babel-jest', {caller: {name: 'metro', platform: 'ios'}}]},
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/package.json'],
+};
+
+const USER_INTERFACE_TESTS = '<rootDir>/test/(components|screens|platform)/';
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    transform: {'\\.(m?js|jsx|tsx?)$': ['babel-jest', {caller: {name: 'metro', platform}}]},
+    testMatch: [`${USER_INTERFACE_TESTS}**/*.test.js`],
+    moduleNameMapper: {
+      // Metro resolves this entry too; the package's CommonJS build throws on a second render.
+      '^react-native-draggable-flatlist$':
+        '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
+    },
+    setupFilesAfterEnv: ['<rootDir>/test/support/mock_native_modules.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'core',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.js'],
+      testPathIgnorePatterns: [USER_INTERFACE_TESTS],
+      setupFilesAfterEnv: ['<rootDir>/test/support/configure_fast_check.js'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
