@@ -1,0 +1,167 @@
+/* The system font stack names Segoe UI right after Apple's font, which Inter closely resembles. */
+@font-face {
+  font-family: 'Segoe UI';
+  font-weight: 100 900;
+  src: url('/packages/@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2');
+}
+
+@font-face {
+  font-family: 'Segoe UI';
+  font-style: italic;
+  font-weight: 100 900;
+  src: url('/packages/@fontsource-variable/inter/files/inter-latin-opsz-italic.woff2');
+}
+
+html {
+  --system-font: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
+  color-scheme: light dark;
+  height: 100%;
+  overflow: hidden;
+}
+
+/* Containment confines fixed elements, such as modals and sheets, to the phone's screen. */
+body {
+  background: light-dark(#ffffff, #1d2530);
+  contain: strict;
+  font-family: var(--system-font);
+  height: 100%;
+  margin: 0;
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+}
+
+/* React Navigation and Paper choose their own fonts in a browser, but not on a phone. */
+[style*='font-family: system-ui'],
+[style*='font-family: Roboto'] {
+  font-family: var(--system-font) !important;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
+
+@media (min-width: 600px) {
+  html {
+    background: light-dark(#e5e7eb, #11161d);
+    height: min(844px, 100vh - 32px);
+    inset: 0;
+    margin: auto;
+    position: absolute;
+    width: 390px;
+  }
+
+  body {
+    border-radius: 24px;
+    box-shadow: 0 12px 48px rgb(0 0 0 / 25%);
+  }
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+  overflow-x: hidden;
+}
+
+[data-hit-slop]::before {
+  content: '';
+  inset: var(--hit-slop-inset);
+  position: absolute;
+  z-index: -1;
+}
+
+.menu-backdrop {
+  inset: 0;
+  position: fixed;
+  z-index: 10000;
+}
+
+.menu {
+  background: light-dark(#f9f9fb, #303a49);
+  border-radius: 13px;
+  box-shadow: 0 8px 40px rgb(0 0 0 / 24%);
+  max-height: calc(100% - 16px);
+  overflow-y: auto;
+  position: absolute;
+  width: 250px;
+}
+
+.menu button {
+  align-items: center;
+  background: none;
+  border: 0;
+  color: light-dark(#111827, #e5e7eb);
+  cursor: pointer;
+  display: flex;
+  font: inherit;
+  font-size: 17px;
+  gap: 8px;
+  justify-content: space-between;
+  min-height: 44px;
+  padding: 8px 16px;
+  text-align: start;
+  width: 100%;
+}
+
+.menu button + button {
+  border-top: 1px solid rgb(128 128 128 / 20%);
+}
+
+.menu button:enabled:hover {
+  background: rgb(128 128 128 / 14%);
+}
+
+.menu button:disabled {
+  cursor: default;
+  opacity: 0.4;
+}
+
+.menu .destructive {
+  color: light-dark(#b91c1c, #f87171);
+}
+
+.date-picker {
+  background: rgb(128 128 128 / 16%);
+  border-radius: 8px;
+  color: light-dark(#111827, #e5e7eb);
+  font-size: 17px;
+  line-height: 34px;
+  padding: 0 12px;
+  position: relative;
+  white-space: nowrap;
+}
+
+.date-picker input {
+  cursor: pointer;
+  inset: -5px 0;
+  opacity: 0;
+  position: absolute;
+  width: 100%;
+}
+
+.media {
+  border: 0;
+  height: 100%;
+  position: absolute;
+  width: 100%;
+}
+
+.pdf {
+  overflow-y: auto;
+}
+
+.pdf canvas {
+  background: #ffffff;
+  display: block;
+  margin-bottom: 8px;
+  width: 100%;
+}

@@ -1,0 +1,77 @@
+import pLimit from 'p-limit';
+
+import {encodePath, validatePath} from '../../src/platform/file_paths';
+import {catchNotFound, FileError} from '../../src/storage/file_error';
+
+async function sendRequest(url, options) {
+  const response = await fetch(url, options);
+  const {result, error} = await response.json();
+  if (error) {
+    throw error.path === undefined
+      ? new Error(error.message)
+      : new FileError(error.code, error.path);
+  }
+  return result;
+}
+
+function bindMethod(baseUrl, method) {
+  return (...args) =>
+    sendRequest(`${baseUrl}/${method}`, {
+      method: 'POST',
+      headers: {'Content-Type': 'application/json'},
+      body: JSON.stringify(args),
+    });
+}
+
+/** Creates a `GraphFiles` over the directory that the backend serves at `baseUrl`. */
+export function createRemoteFiles(baseUrl) {
+  function getUri(path) {
+    validatePath(path);
+    return `${baseUrl}/content/${encodePath(path)}`;
+  }
+
+  return {
+    list: bindMethod(baseUrl, 'list'),
+    stat: bindMethod(baseUrl, 'stat'),
+    read: bindMethod(baseUrl, 'read'),
+    writeAtomic: bindMethod(baseUrl, 'writeAtomic'),
+    createDirectory: bindMethod(baseUrl, 'createDirectory'),
+    rename: bindMethod(baseUrl, 'rename'),
+    delete: bindMethod(baseUrl, 'delete'),
+    async copyIn(sourceUri, path) {
+      const source = await fetch(sourceUri);
+      await sendRequest(getUri(path), {method: 'PUT', body: await source.blob()});
+    },
+    getUri,
+  };
+}
+
+/** Creates the `databases` service over the SQLite files that the backend serves at `baseUrl`. */
+export function createRemoteDatabases(baseUrl) {
+  return {
+    async open(name) {
+      // Requests can overtake each other, whereas a phone runs a connection's statements in order.
+      const runInOrder = pLimit(1);
+      const bindToDatabase =
+        method =>
+        (...args) =>
+          runInOrder(bindMethod(baseUrl, method), name, ...args);
+      return {
+        execute: bindToDatabase('execute'),
+        executeBatch: bindToDatabase('executeBatch'),
+        close: bindToDatabase('close'),
+      };
+    },
+    delete: bindMethod(baseUrl, 'delete'),
+  };
+}
+
+/** Creates the `settingsStorage` service, with one file a key in the directory at `baseUrl`. */
+export function createRemoteSettingsStorage(baseUrl) {
+  const files = createRemoteFiles(baseUrl);
+  const runInOrder = pLimit(1);
+  return {
+    getItem: key => catchNotFound(runInOrder(files.read, encodeURIComponent(key)), null),
+    setItem: (key, value) => runInOrder(files.writeAtomic, encodeURIComponent(key), value),
+  };
+}
