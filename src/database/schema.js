@@ -8,6 +8,7 @@ const TABLES = [
   // Every page file that was read, indexed or not. A null mtime forces another read.
   `CREATE TABLE files (
     path TEXT PRIMARY KEY,
+    pathKey TEXT NOT NULL,
     mtime REAL,
     size INTEGER,
     pageKey TEXT,

@@ -1,0 +1,67 @@
+import {createTimeSlicer} from '../../utils/time_slicer';
+
+const FILES_PER_QUERY = 2000;
+const MAX_BATCH_FILE_COUNT = 200;
+const MAX_BATCH_BYTES = 256 * 1024;
+
+// Problems that a file can gain or lose while its mtime and size stay the same.
+const TRANSIENT_PROBLEM_CODES = ['unreadable', 'notDownloaded'];
+
+async function selectStoredFiles(database, afterPath) {
+  const [{json}] = await database.execute(
+    `SELECT json_group_array(json_array(path, mtime, size, problemCode) ORDER BY path) AS json
+     FROM (SELECT * FROM files WHERE path > ? ORDER BY path LIMIT ?)`,
+    [afterPath, FILES_PER_QUERY],
+  );
+  return JSON.parse(json);
+}
+
+function isUnchanged(entry, [, mtime, size, problemCode]) {
+  if (entry.problem) {
+    return entry.problem === problemCode;
+  }
+  return (
+    entry.mtime === mtime && entry.size === size && !TRANSIENT_PROBLEM_CODES.includes(problemCode)
+  );
+}
+
+/**
+ * Compares `scan` with the stored files. Returns `{path, isRemoved}` for each file that is gone,
+ * followed by the entry of each new or changed file, newest first. What is stored about an unreadable
+ * directory is kept.
+ */
+export async function findChangedFiles(database, {entryByPath, unreadableDirectories}) {
+  const changedEntryByPath = new Map(entryByPath);
+  const removals = [];
+  const yieldIfDue = createTimeSlicer();
+  let storedFiles = [];
+  do {
+    storedFiles = await selectStoredFiles(database, storedFiles.at(-1)?.[0] ?? '');
+    for (const storedFile of storedFiles) {
+      const [path] = storedFile;
+      const entry = entryByPath.get(path);
+      if (entry && isUnchanged(entry, storedFile)) {
+        changedEntryByPath.delete(path);
+      } else if (!entry && !unreadableDirectories.some(parent => path.startsWith(`${parent}/`))) {
+        removals.push({path, size: 0, isRemoved: true});
+      }
+    }
+    await yieldIfDue();
+  } while (storedFiles.length === FILES_PER_QUERY);
+  const changedEntries = [...changedEntryByPath.values()];
+  return [...removals, ...changedEntries.sort((first, second) => second.mtime - first.mtime)];
+}
+
+/** Removes and returns the leading `entries` that make one transaction; at least one. */
+export function takeBatch(entries) {
+  let count = 1;
+  let byteCount = entries[0].size;
+  while (count < Math.min(entries.length, MAX_BATCH_FILE_COUNT)) {
+    byteCount += entries[count].size;
+    if (byteCount > MAX_BATCH_BYTES) {
+      break;
+    }
+    count += 1;
+  }
+  return entries.splice(0, count);
+}

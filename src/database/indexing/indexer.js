@@ -1,0 +1,126 @@
+import noop from 'lodash/noop';
+import remove from 'lodash/remove';
+import pLimit from 'p-limit';
+import {splitPagePath} from '../../format/file_names';
+import {getPathKey} from '../../storage/graph_paths';
+import {deleteStaleTemporaryFiles, scanGraph} from '../../storage/graph_scanner';
+import {readListedPage} from '../../storage/page_reader';
+import {findChangedFiles, takeBatch} from './changed_files';
+import {writeChanges} from './write_changes';
+
+const MAX_CONCURRENT_READS = 8;
+
+/** Returns the file name of `path` without its extension, for comparison. */
+function getStemKey(path) {
+  return getPathKey(splitPagePath(path).name);
+}
+
+/**
+ * Keeps one open index database in step with a graph's files, for one `config`.
+ *
+ * All writes go through one queue. A batch of a synchronization reads its files inside that queue
+ * and skips those that the app has saved since the scan began, so it never replaces a newer save.
+ */
+export class Indexer {
+  #files;
+  #config;
+  #databasePromise;
+  #enqueueWrite = pLimit(1);
+  #limitReads = pLimit(MAX_CONCURRENT_READS);
+  #lastUpdate = Promise.resolve();
+  #updatedPaths = new Set();
+  #urgentStemKeys = new Set();
+  #isClosed = false;
+
+  constructor({files, config, databasePromise}) {
+    this.#files = files;
+    this.#config = config;
+    this.#databasePromise = databasePromise;
+    // Each operation reports a failure to open.
+    databasePromise.catch(noop);
+  }
+
+  /** Runs `queryFunction(database)` once the updates requested so far are written. */
+  async read(queryFunction) {
+    await this.#lastUpdate;
+    return queryFunction(await this.#databasePromise);
+  }
+
+  /** Writes one change that the app itself made to a file, ahead of any further batch. */
+  update(change) {
+    this.#updatedPaths.add(change.path);
+    const update = this.#enqueueWrite(() => this.#write([change]));
+    this.#lastUpdate = update.catch(noop);
+    return update;
+  }
+
+  /** Moves the files that are named like `path` to the front of the synchronization. */
+  prioritize(path) {
+    this.#urgentStemKeys.add(getStemKey(path));
+  }
+
+  /**
+   * Indexes each file that differs from its stored mtime or size. Calls and awaits
+   * `onBatch({completedCount, totalCount, isUrgent})` between batches. Resolves with
+   * `{changedCount, unreadableDirectories}`. Calls must not overlap.
+   */
+  async synchronize(onBatch) {
+    this.#updatedPaths.clear();
+    const scan = await scanGraph(this.#files, this.#config);
+    const entries = await this.read(database => findChangedFiles(database, scan));
+    await deleteStaleTemporaryFiles(this.#files, scan.temporaryFiles);
+
+    const totalCount = entries.length;
+    while (entries.length > 0) {
+      const urgentEntries = this.#takeUrgentEntries(entries);
+      const isUrgent = urgentEntries.length > 0;
+      const batch = isUrgent ? urgentEntries : takeBatch(entries);
+      await this.#enqueueWrite(() =>
+        this.#readAndWrite(batch.filter(entry => !this.#updatedPaths.has(entry.path))),
+      );
+      if (entries.length > 0) {
+        await onBatch({completedCount: totalCount - entries.length, totalCount, isUrgent});
+      }
+    }
+    return {changedCount: totalCount, unreadableDirectories: scan.unreadableDirectories};
+  }
+
+  /** Closes the database after the queued writes. A synchronization in progress rejects. */
+  async close() {
+    this.#isClosed = true;
+    await this.#enqueueWrite(() => this.#databasePromise.then(database => database.close()));
+  }
+
+  #takeUrgentEntries(entries) {
+    if (this.#urgentStemKeys.size === 0) {
+      return [];
+    }
+    const urgentEntries = remove(entries, ({path}) => this.#urgentStemKeys.has(getStemKey(path)));
+    this.#urgentStemKeys.clear();
+    return urgentEntries;
+  }
+
+  async #readChange(entry) {
+    if (entry.isRemoved || entry.problem) {
+      return entry;
+    }
+    const page = await readListedPage(this.#files, entry);
+    return page
+      ? {...entry, document: page.document, problem: page.problem}
+      : {...entry, isRemoved: true};
+  }
+
+  async #readAndWrite(entries) {
+    if (this.#isClosed) {
+      throw new Error('The index is closed');
+    }
+    await this.#write(await this.#limitReads.map(entries, entry => this.#readChange(entry)));
+  }
+
+  async #write(changes) {
+    const promotedEntries = await writeChanges(await this.#databasePromise, changes, this.#config);
+    if (promotedEntries.length > 0) {
+      await this.#readAndWrite(promotedEntries);
+    }
+  }
+}

@@ -1,0 +1,67 @@
+import omit from 'lodash/omit';
+import {v5 as createNameUuid} from 'uuid';
+import {SCHEMA_STATEMENTS, SCHEMA_VERSION} from '../schema';
+
+// Any other config value can change what is indexed.
+const UNINDEXED_CONFIG_KEYS = [
+  'favorites',
+  'indentUnit',
+  'journalTemplate',
+  'macros',
+  'pagesDirectory',
+  'preferredFormat',
+  'weekStartsOn',
+  'workflow',
+];
+
+// The messages of SQLITE_CORRUPT and SQLITE_NOTADB, and of a file that was emptied or deleted.
+const CORRUPTION_PATTERN = /malformed|not a database|no such table|readonly database/i;
+
+/** Returns a string that differs whenever the same files would give different rows. */
+export function getIndexSignature(config) {
+  return JSON.stringify([SCHEMA_VERSION, omit(config, UNINDEXED_CONFIG_KEYS)]);
+}
+
+/** Returns a short file name of safe characters, whatever `graphName` holds. */
+export function getDatabaseName(graphName) {
+  return `index-${createNameUuid(graphName, createNameUuid.URL)}.sqlite`;
+}
+
+export function isCorruptionError(error) {
+  return CORRUPTION_PATTERN.test(error.message);
+}
+
+async function openIfCurrent(databases, name, signature) {
+  let database;
+  try {
+    database = await databases.open(name);
+    const [metadata] = await database.execute('SELECT signature FROM metadata', []);
+    if (metadata?.signature === signature) {
+      return database;
+    }
+  } catch {
+    // A new or damaged file has no readable signature, and is replaced like an outdated one.
+  }
+  await database?.close();
+  return null;
+}
+
+async function createDatabase(databases, name, signature) {
+  await databases.delete(name);
+  const database = await databases.open(name);
+  await database.executeBatch([
+    ...SCHEMA_STATEMENTS.map(sql => [sql, []]),
+    ['INSERT INTO metadata (signature) VALUES (?)', [signature]],
+  ]);
+  return database;
+}
+
+/** Opens the index `name`. It starts empty if it is missing, damaged or outdated, or `isRebuild`. */
+export async function openIndexDatabase(databases, {name, config, isRebuild}) {
+  const signature = getIndexSignature(config);
+  const currentDatabase = isRebuild ? null : await openIfCurrent(databases, name, signature);
+  const database = currentDatabase ?? (await createDatabase(databases, name, signature));
+  await database.execute('PRAGMA synchronous = NORMAL', []);
+  await database.execute('PRAGMA cache_size = -16000', []);
+  return database;
+}

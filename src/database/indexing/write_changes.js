@@ -1,0 +1,56 @@
+import {createTimeSlicer} from '../../utils/time_slicer';
+import {
+  createFileRecord,
+  FILE_COLUMNS,
+  markDuplicateTitles,
+  selectRelatedFiles,
+} from './file_records';
+import {createPageStatements} from './page_statements';
+import {createDeleteStatements, createUpsertStatements} from './row_statements';
+
+/**
+ * Applies `changes` in one transaction. A change is `{path, mtime, size, document}`,
+ * `{path, mtime, size, problem}` or `{path, isRemoved: true}`.
+ *
+ * Resolves with the `{path, mtime, size}` of each duplicate that now defines its page. The caller
+ * must read and write those too; until then their stored mtime is null.
+ */
+export async function writeChanges(database, changes, config) {
+  const paths = changes.map(change => change.path);
+  const changedRecords = changes
+    .filter(change => !change.isRemoved)
+    .map(change => createFileRecord(change, config));
+  const storedRecords = await selectRelatedFiles(database, paths, changedRecords);
+  const storedRecordByPath = new Map(storedRecords.map(record => [record.path, record]));
+
+  const changedPaths = new Set(paths);
+  const records = markDuplicateTitles([
+    ...changedRecords,
+    ...storedRecords.filter(record => !changedPaths.has(record.path)),
+  ]).map(record => {
+    const storedRecord = storedRecordByPath.get(record.path);
+    const isSamePage = record.problemCode === null && storedRecord?.pageKey === record.pageKey;
+    return {...record, pageId: isSamePage ? storedRecord.pageId : null};
+  });
+
+  const keptPageIds = new Set(records.map(record => record.pageId));
+  const deletedPageIds = storedRecords
+    .map(record => record.pageId)
+    .filter(pageId => pageId !== null && !keptPageIds.has(pageId));
+  const removedPaths = changes.filter(change => change.isRemoved).map(change => change.path);
+  const isPromoted = record => !record.problemCode && !record.document && record.pageId === null;
+  const fileRows = records.map(record => (isPromoted(record) ? {...record, mtime: null} : record));
+  const pageRecords = records.filter(record => !record.problemCode && record.document);
+
+  await database.executeBatch([
+    ...createDeleteStatements('files', 'path', removedPaths),
+    ...createUpsertStatements('files', FILE_COLUMNS, fileRows),
+    ...createDeleteStatements('pages', 'id', deletedPageIds),
+    ...(await createPageStatements(database, pageRecords, {
+      config,
+      yieldIfDue: createTimeSlicer(),
+    })),
+  ]);
+  // An mtime of 0 stands for one that an interrupted promotion lost; the next scan corrects it.
+  return records.filter(isPromoted).map(({path, mtime, size}) => ({path, mtime: mtime ?? 0, size}));
+}

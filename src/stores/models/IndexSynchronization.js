@@ -1,0 +1,210 @@
+import isEqual from 'lodash/isEqual';
+import {reaction} from 'mobx';
+import {getEnv, getParent, types} from 'mobx-state-tree';
+import pLimit from 'p-limit';
+import {readIndexSummary} from '../../database/index_summary';
+import {Indexer} from '../../database/indexing/indexer';
+import {
+  getDatabaseName,
+  getIndexSignature,
+  isCorruptionError,
+  openIndexDatabase,
+} from '../../database/indexing/open_database';
+import {isPagePath} from '../../storage/graph_paths';
+import {createPageEntry} from '../../storage/graph_scanner';
+
+// Today's journal is read and drawn before the first scan competes with it.
+const START_DELAY_MILLISECONDS = 300;
+const BUILD_REVISION_MILLISECONDS = 1000;
+const MAX_AUTOMATIC_REBUILD_COUNT = 3;
+
+const IndexState = types
+  .model('IndexState')
+  .volatile(() => ({
+    /** Grows whenever a query could give another result. */
+    revision: 0,
+    /** Whether every file that the latest scan found is indexed. */
+    isComplete: false,
+    isSynchronizing: false,
+    progress: null,
+    /** Why the latest synchronization or update failed, until a synchronization succeeds. */
+    error: null,
+    pageCount: 0,
+    blockCount: 0,
+    fileProblems: [],
+    unreadableDirectories: [],
+  }))
+  .views(self => ({
+    /** `{path, code}`, with `otherPath` for 'duplicateTitle' and `originalPath` for 'conflictCopy'. */
+    get problems() {
+      const directoryProblems = self.unreadableDirectories.map(path => ({
+        path,
+        code: 'unreadable',
+      }));
+      return [...directoryProblems, ...self.fileProblems];
+    },
+  }))
+  .actions(self => ({
+    setState(state) {
+      Object.entries(state)
+        .filter(([name, value]) => !isEqual(self[name], value))
+        .forEach(([name, value]) => {
+          self[name] = value;
+        });
+    },
+  }));
+
+/** The lifecycle of a graph's index: opening, synchronizing, rebuilding and closing it. */
+export const IndexSynchronization = IndexState.named('IndexSynchronization').actions(self => {
+  const runExclusively = pLimit(1);
+  let indexer = null;
+  let queuedSynchronization = null;
+  let startTimer = null;
+  let stopWatchingConfig = null;
+  let automaticRebuildCount = 0;
+  let publishTime = 0;
+  let isClosed = false;
+
+  function openIndexer({isRebuild}) {
+    const {name, files, config} = getParent(self);
+    const {databases} = getEnv(self).services;
+    const databasePromise = Promise.allSettled([indexer?.close()]).then(() =>
+      openIndexDatabase(databases, {name: getDatabaseName(name), config, isRebuild}),
+    );
+    indexer = new Indexer({files, config, databasePromise});
+  }
+
+  function reopenIndexer({isRebuild}) {
+    openIndexer({isRebuild});
+    self.setState({isComplete: false, progress: null, error: null});
+    return synchronize();
+  }
+
+  /** Runs `operation(indexer)`, and runs it again if the database is replaced or found corrupt. */
+  async function runOperation(operation) {
+    if (isClosed) {
+      throw new Error('The index is closed');
+    }
+    if (!indexer) {
+      openIndexer({isRebuild: false});
+    }
+    const usedIndexer = indexer;
+    try {
+      return await operation(usedIndexer);
+    } catch (error) {
+      if (usedIndexer === indexer) {
+        const canRebuild = !isClosed && automaticRebuildCount < MAX_AUTOMATIC_REBUILD_COUNT;
+        if (!canRebuild || !isCorruptionError(error)) {
+          throw error;
+        }
+        automaticRebuildCount += 1;
+        reopenIndexer({isRebuild: true});
+      }
+      return runOperation(operation);
+    }
+  }
+
+  function setStateIfOpen(state) {
+    if (!isClosed) {
+      self.setState(state);
+    }
+  }
+
+  async function publishChanges(usedIndexer, state) {
+    const {problems, ...counts} = await usedIndexer.read(readIndexSummary);
+    publishTime = Date.now();
+    if (usedIndexer !== indexer) {
+      throw new Error('The index was replaced');
+    }
+    setStateIfOpen({...counts, ...state, fileProblems: problems, revision: self.revision + 1});
+  }
+
+  async function synchronizeIndexer(usedIndexer) {
+    const {changedCount, unreadableDirectories} = await usedIndexer.synchronize(
+      async ({isUrgent, ...progress}) => {
+        setStateIfOpen({isComplete: false, progress});
+        if (isUrgent || Date.now() - publishTime >= BUILD_REVISION_MILLISECONDS) {
+          await publishChanges(usedIndexer);
+        }
+      },
+    );
+    setStateIfOpen({unreadableDirectories});
+    if (changedCount > 0 || !self.isComplete) {
+      await publishChanges(usedIndexer, {isComplete: true, progress: null});
+    }
+  }
+
+  function reportFailure(error) {
+    setStateIfOpen({error, isComplete: false, progress: null});
+  }
+
+  function synchronize() {
+    clearTimeout(startTimer);
+    setStateIfOpen({isSynchronizing: true});
+    queuedSynchronization ??= runExclusively(async () => {
+      queuedSynchronization = null;
+      setStateIfOpen({error: null});
+      await runOperation(synchronizeIndexer).catch(reportFailure);
+      setStateIfOpen({isSynchronizing: queuedSynchronization !== null});
+    });
+    return queuedSynchronization;
+  }
+
+  function update(change) {
+    return runOperation(async usedIndexer => {
+      await usedIndexer.update(change);
+      await publishChanges(usedIndexer);
+    }).catch(reportFailure);
+  }
+
+  return {
+    start() {
+      startTimer = setTimeout(synchronize, START_DELAY_MILLISECONDS);
+      stopWatchingConfig = reaction(
+        () => getIndexSignature(getParent(self).config),
+        () => reopenIndexer({isRebuild: false}),
+      );
+    },
+
+    async close() {
+      clearTimeout(startTimer);
+      stopWatchingConfig?.();
+      // This releases the callers that wait for a synchronization.
+      self.setState({error: new Error('The index is closed'), isSynchronizing: false});
+      isClosed = true;
+      await Promise.allSettled([indexer?.close()]);
+    },
+
+    /** Indexes what changed on disk before this call. Never rejects: a failure sets `error`. */
+    synchronize,
+
+    /** Discards the database and indexes every file again. Never rejects. */
+    rebuild() {
+      automaticRebuildCount = 0;
+      return reopenIndexer({isRebuild: true});
+    },
+
+    /** Indexes a `document` that the app has just written or read. Never rejects. */
+    async updateFile(path, document, metadata) {
+      if (isPagePath(path, getParent(self).config)) {
+        await update({...createPageEntry(path, metadata), document});
+      }
+    },
+
+    removeFile(path) {
+      return update({path, isRemoved: true});
+    },
+
+    /** Has a synchronization in progress index the files named like `path` next. */
+    prioritizeFile(path) {
+      indexer?.prioritize(path);
+    },
+
+    /** Resolves with `queryFunction(database, ...args)`, which sees every save made so far. */
+    read(queryFunction, ...args) {
+      return runOperation(usedIndexer =>
+        usedIndexer.read(database => queryFunction(database, ...args)),
+      );
+    },
+  };
+});
