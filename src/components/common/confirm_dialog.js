@@ -1,0 +1,45 @@
+import {Modal, StyleSheet} from 'react-native';
+import {Dialog} from 'react-native-paper';
+import {Button} from './button';
+import {Text} from './text';
+
+/**
+ * Asks one question; mount it to show it. It has its own native window, so that it also appears
+ * above a modal screen.
+ */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}) {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onCancel}>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <Dialog.Content style={styles.content}>
+          <Text variant="sheetTitle" role="heading" numberOfLines={4}>
+            {title}
+          </Text>
+          <Text color="secondaryText">{message}</Text>
+        </Dialog.Content>
+        <Dialog.Actions style={styles.actions}>
+          <Button variant="text" label={cancelLabel} onPress={onCancel} />
+          <Button
+            variant={isDestructive ? 'destructive' : 'text'}
+            label={confirmLabel}
+            onPress={onConfirm}
+          />
+        </Dialog.Actions>
+      </Dialog>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {width: '86%', maxWidth: 400, alignSelf: 'center', borderRadius: 20},
+  content: {gap: 8, paddingBottom: 12},
+  actions: {flexWrap: 'wrap', paddingHorizontal: 12, paddingBottom: 12},
+});

@@ -1,0 +1,40 @@
+import {StyleSheet} from 'react-native';
+import {observer} from 'mobx-react-lite';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {Snackbar} from 'react-native-paper';
+import {CARD_RADIUS, CONTENT_COLUMN} from '../theme/tokens';
+import {useApp} from './app_context';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 7000;
+// Clears the tab bar, and the editor's toolbar while the keyboard is open.
+const BOTTOM_OFFSET = 56;
+
+/** Shows the current notice of the store in a snackbar. */
+export const NoticeBar = observer(function NoticeBar() {
+  const {notices} = useApp();
+  if (!notices.current) {
+    return null;
+  }
+  const {id, message, actionLabel, onAction} = notices.current;
+  return (
+    <KeyboardStickyView style={styles.overlay}>
+      <Snackbar
+        key={id}
+        visible
+        duration={onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}
+        action={onAction && {label: actionLabel, onPress: () => onAction()}}
+        onDismiss={() => notices.dismiss(id)}
+        wrapperStyle={styles.wrapper}
+        style={styles.snackbar}>
+        {message}
+      </Snackbar>
+    </KeyboardStickyView>
+  );
+});
+
+const styles = StyleSheet.create({
+  overlay: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+  wrapper: {...CONTENT_COLUMN, bottom: BOTTOM_OFFSET},
+  snackbar: {borderRadius: CARD_RADIUS},
+});
