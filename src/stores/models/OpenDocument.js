@@ -1,0 +1,128 @@
+import debounce from 'lodash/debounce';
+import {reaction, when} from 'mobx';
+import {getEnv} from 'mobx-state-tree';
+
+import {mergeTexts} from '../../outline/merge/merge_texts';
+import {SavedDocument} from './SavedDocument';
+
+const SAVE_DELAY_MS = 500;
+const MAX_SAVE_DELAY_MS = 2000;
+const RETRY_DELAY_MS = 3000;
+
+/** The one in-memory copy of a page file. It decides when the file is read and written. */
+export const OpenDocument = SavedDocument.named('OpenDocument')
+  .views(self => ({
+    /** True while edits cannot be written without the user or the device changing something. */
+    get isBlocked() {
+      return Boolean(self.conflict || self.saveError) || self.isDestinationBlocked;
+    },
+
+    get isDestinationBlocked() {
+      return self.destinations.some(destination => destination.isBlocked);
+    },
+
+    isWaitingFor(openDocument) {
+      return self.destinations.some(
+        destination => destination === openDocument || destination.isWaitingFor(openDocument),
+      );
+    },
+  }))
+  .actions(self => {
+    const {files, queue, takeUnsavedEdit} = getEnv(self);
+    const enqueue = task => queue.enqueue(self.path, task);
+    const scheduleSave = debounce(() => self.flush(), SAVE_DELAY_MS, {maxWait: MAX_SAVE_DELAY_MS});
+    const scheduleRetry = debounce(() => self.flush(), RETRY_DELAY_MS);
+    let loadPromise;
+    let isClosed = false;
+
+    async function load() {
+      const unsavedEdit = await takeUnsavedEdit(self.path);
+      if (unsavedEdit) {
+        self.restoreUnsavedEdit(unsavedEdit);
+      }
+      await self.readFile();
+    }
+
+    async function hasSameMetadata() {
+      try {
+        const metadata = await files.stat(self.path);
+        const {mtime, size} = self.baseFile;
+        return self.existsOnDisk && metadata?.mtime === mtime && metadata?.size === size;
+      } catch {
+        return false;
+      }
+    }
+
+    async function resolveConflict(getText) {
+      await enqueue(() => self.endConflict(getText));
+      await self.flush();
+    }
+
+    return {
+      afterCreate() {
+        loadPromise = enqueue(load);
+        reaction(
+          () => [self.editCount, self.conflict],
+          () => scheduleSave(),
+        );
+      },
+
+      whenLoaded: () => loadPromise,
+
+      whenCurrent: () => (self.state === 'loading' ? loadPromise : self.checkMetadata()),
+
+      /** Saves now, with no timer in the path. Never rejects: see `saveError` and `conflict`. */
+      async flush() {
+        scheduleSave.cancel();
+        scheduleRetry.cancel();
+        if (self.destinations.length > 0) {
+          await Promise.all(self.destinations.map(destination => destination.flush()));
+        }
+        await enqueue(self.writeFile);
+        if (self.saveError && !isClosed) {
+          scheduleRetry();
+        }
+      },
+
+      /** Reads the file, then reloads or reports a conflict if it changed. */
+      checkOutsideChange: options => enqueue(() => self.readFile(options)),
+
+      /** Like `checkOutsideChange`, but skips the read when mtime and size are unchanged. */
+      checkMetadata: () =>
+        enqueue(async () => {
+          if (!(await hasSameMetadata())) {
+            await self.readFile();
+          }
+        }),
+
+      keepMine: () => resolveConflict(({mine}) => mine),
+      keepTheirs: () => resolveConflict(({theirs}) => theirs),
+      keepBoth: () => resolveConflict(texts => mergeTexts(texts, self.document.format)),
+
+      /** Holds this document's writes back until `destination` is saved. */
+      waitForDestination(destination) {
+        if (destination.isWaitingFor(self)) {
+          // Blocks moved both ways. One file must go first, and the other's edit is stored.
+          destination.setDestinations([]);
+        }
+        self.destinations = [...self.destinations, destination];
+        when(
+          () => !destination.hasUnsavedEdits,
+          () => {
+            self.setDestinations(self.destinations.filter(other => other !== destination));
+            self.flush();
+          },
+        );
+      },
+
+      setDestinations(destinations) {
+        self.destinations = destinations;
+      },
+
+      /** Saves a last time and stops retrying; what is unwritten resumes with the graph. */
+      close() {
+        isClosed = true;
+        return self.flush();
+      },
+    };
+  });

@@ -1,0 +1,207 @@
+import {flow, getEnv} from 'mobx-state-tree';
+
+import {parseDocument} from '../../format/document';
+import {FileError} from '../../storage/file_error';
+import {findDocumentProblem, readPageText} from '../../storage/page_reader';
+import {compareAndWritePage} from '../../storage/page_writer';
+import {deleteUnsavedEdit, writeUnsavedEdit} from '../../storage/unsaved_edits';
+import {DocumentContent, printRevision} from './DocumentContent';
+import {createEditRun} from './edit_run';
+
+/**
+ * Reconciles a document's content with its file. `baseFile` is the `{text, mtime, size}` last read
+ * or written; a null text stands for no file. Every action here must run in the file's queue.
+ *
+ * | File text is base text | Unsaved edits | Result           |
+ * | yes                    | yes           | write            |
+ * | no                     | no            | reload           |
+ * | no                     | yes           | conflict, no write |
+ */
+export const SavedDocument = DocumentContent.named('SavedDocument')
+  .volatile(() => ({
+    state: 'loading',
+    problem: null,
+    baseFile: {text: null},
+    savedEditCount: 0,
+    saveError: null,
+    conflict: null,
+    /** The last text of a file that another program deleted or renamed while it was open. */
+    removedText: null,
+    /** Documents that received blocks from this one and are not written yet. */
+    destinations: [],
+  }))
+  .views(self => ({
+    get existsOnDisk() {
+      return self.baseFile.text !== null;
+    },
+
+    get hasUnsavedEdits() {
+      return self.savedEditCount !== self.editCount;
+    },
+  }))
+  .actions(self => {
+    const {path} = self;
+    const {files, privateFiles, history, undoStack, updateIndex} = getEnv(self);
+    const editRun = createEditRun(history, path);
+    let hasUnsavedRecord = false;
+
+    function markSaved(file, editCount) {
+      self.baseFile = file;
+      self.savedEditCount = editCount;
+      self.saveError = null;
+      self.conflict = null;
+    }
+
+    function markUnavailable(problem) {
+      markSaved({text: null}, self.editCount);
+      self.loadText(null);
+      self.state = 'unavailable';
+      self.problem = problem;
+    }
+
+    function reload(file) {
+      self.removedText = file.text === null ? self.baseFile.text : null;
+      self.loadText(file.text);
+      markSaved(file, self.editCount);
+      editRun.restart();
+      if (self.state === 'ready') {
+        undoStack.removePath(path);
+        updateIndex(path, self.revision.document, file);
+      }
+      self.state = 'ready';
+      self.problem = null;
+      const problem = findDocumentProblem(self.document);
+      if (problem) {
+        markUnavailable(problem);
+      }
+    }
+
+    function reconcile(file) {
+      const hasOwnChanges = self.hasUnsavedEdits && self.getPendingText() !== self.baseFile.text;
+      if (file.problem) {
+        if (!hasOwnChanges) {
+          markUnavailable(file.problem);
+        }
+      } else if (self.state === 'ready' && file.text === self.baseFile.text) {
+        self.baseFile = file;
+        self.conflict = null;
+      } else if (!hasOwnChanges) {
+        reload(file);
+      } else if (file.text === self.getPendingText()) {
+        markSaved(file, self.editCount);
+      } else if (findDocumentProblem(parseDocument(file.text ?? '', self.document.format))) {
+        self.saveError = new FileError('tooDeep', path);
+      } else if (file.text !== self.conflict?.text) {
+        self.conflict = file;
+        self.saveError = null;
+      }
+    }
+
+    const write = flow(function* (revision, text, editCount) {
+      const problem = findDocumentProblem(revision.document);
+      if (problem) {
+        throw new FileError(problem, path);
+      }
+      const expectedText = self.baseFile.text;
+      yield editRun.storeBaseText(expectedText);
+      const {isWritten, file} = yield compareAndWritePage(files, path, {expectedText, text});
+      if (isWritten) {
+        markSaved(file, editCount);
+        self.removedText = null;
+        updateIndex(path, revision.document, file);
+      } else {
+        reconcile(file);
+      }
+    });
+
+    /** Stores an edit that was not written for the next start, or removes the stored one. */
+    async function updateUnsavedRecord(isUnwritten) {
+      try {
+        if (isUnwritten) {
+          hasUnsavedRecord = true;
+          await writeUnsavedEdit(privateFiles, {
+            path,
+            baseText: self.baseFile.text,
+            text: self.getPendingText(),
+            destinationPaths: self.destinations.map(destination => destination.path),
+          });
+        } else if (hasUnsavedRecord) {
+          await deleteUnsavedEdit(privateFiles, path);
+          hasUnsavedRecord = false;
+        }
+      } catch {
+        // The edit is still in memory with its error shown, and the next save repeats this.
+      }
+    }
+
+    return {
+      /** Resumes an edit that the previous run of the app could not write. */
+      restoreUnsavedEdit({baseText, text}) {
+        self.loadText(text);
+        self.baseFile = {text: baseText};
+        self.state = 'ready';
+        self.editCount += 1;
+        hasUnsavedRecord = true;
+      },
+
+      /** Reads the file and reconciles with it. `isOwnChange` marks a change made by this app. */
+      readFile: flow(function* ({isOwnChange = false} = {}) {
+        const hadFile = self.existsOnDisk;
+        reconcile(yield readPageText(files, path));
+        if (isOwnChange) {
+          self.removedText = null;
+        } else if (hadFile && self.removedText !== null) {
+          // The page offers the text from memory too, so a failure here loses nothing yet.
+          yield history
+            .saveVersion({path, text: self.removedText, reason: 'deleted'})
+            .catch(() => {});
+        }
+      }),
+
+      /** Writes the pending revision unless a conflict or a destination holds it back. */
+      writeFile: flow(function* () {
+        const {editCount} = self;
+        if (self.hasUnsavedEdits) {
+          const revision = self.getPendingRevision();
+          const text = printRevision(revision);
+          if (text === self.baseFile.text && !self.conflict) {
+            markSaved(self.baseFile, editCount);
+          } else {
+            if (self.conflict) {
+              reconcile(yield readPageText(files, path));
+            }
+            if (self.hasUnsavedEdits && !self.conflict && self.destinations.length === 0) {
+              try {
+                yield write(revision, text, editCount);
+              } catch (error) {
+                self.saveError = error;
+              }
+            }
+            yield editRun.storeEditedText(text);
+          }
+        }
+        yield updateUnsavedRecord(self.savedEditCount < editCount);
+      }),
+
+      /** Ends the conflict with `getText({base, mine, theirs})`, once history holds both sides. */
+      endConflict: flow(function* (getText) {
+        const file = self.conflict;
+        if (!file) {
+          return;
+        }
+        yield history.saveVersion({path, text: file.text, reason: 'conflictTheirs'});
+        let mine;
+        while (mine !== self.getPendingText()) {
+          mine = self.getPendingText();
+          yield history.saveVersion({path, text: mine, reason: 'conflictMine'});
+        }
+        const text = getText({base: self.baseFile.text, mine, theirs: file.text});
+        reload(file);
+        self.removedText = null;
+        if (text !== file.text) {
+          self.loadText(text);
+          self.editCount += 1;
+        }
+      }),
+    };
+  });
