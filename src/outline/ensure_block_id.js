@@ -1,0 +1,18 @@
+import {setBlockProperty} from '../format/block_edits';
+import {getBlockFields} from '../format/block_fields';
+import {replaceBlock} from './edit_document';
+import {findCaretIndex} from './selection';
+
+/** Gives the first selected block the UUID `id`. A block that has one returns the same document. */
+export function ensureBlockId(document, selection, {id}) {
+  const index = findCaretIndex(document, selection);
+  const block = document.blocks[index];
+  if (!block || block.isPreamble) {
+    return null;
+  }
+  const identifiedBlock = setBlockProperty(block, 'id', id, document);
+  return {
+    document: getBlockFields(block).id ? document : replaceBlock(document, index, identifiedBlock),
+    selection,
+  };
+}
