@@ -1,0 +1,112 @@
+import {Text as NativeText, View} from 'react-native';
+import {observer} from 'mobx-react-lite';
+import {getNamespaceParents} from '../../format/namespaces';
+import {createThemedStyles} from '../../theme/theme';
+import {MARGIN, MIN_TOUCH_SIZE} from '../../theme/tokens';
+import {formatCount, formatNumber} from '../../utils/format_count';
+import {useGraph} from '../app_context';
+import {Icon} from '../common/icon';
+import {MenuButton} from '../common/menu_button';
+import {SwipeRow} from '../common/swipe_row';
+import {Text} from '../common/text';
+import {Touchable} from '../common/touchable';
+import {useOpenTargets} from '../hooks/use_open_targets';
+import {formatEditedLabel} from './edited_label';
+
+/** Shows `Lisbon/Cafés` as a lighter "Lisbon / " followed by "Cafés". */
+function PageTitle({title, config}) {
+  const styles = useStyles();
+  const isInNamespace = getNamespaceParents(title, config).length > 0;
+  const nameStart = isInNamespace ? title.lastIndexOf('/') + 1 : 0;
+  return (
+    <Text variant="listTitle" numberOfLines={2}>
+      {isInNamespace && (
+        <NativeText style={styles.namespace}>
+          {title.slice(0, nameStart).replace(/\//g, ' / ')}
+        </NativeText>
+      )}
+      {title.slice(nameStart)}
+    </Text>
+  );
+}
+
+/** A row of the Pages list, for a `page` from `listPages`. The actions are `usePageActions`'s. */
+export const PageRow = observer(function PageRow({
+  page,
+  now,
+  onDelete,
+  onRename,
+  onToggleFavorite,
+}) {
+  const styles = useStyles();
+  const {config, pages} = useGraph();
+  const {openPath, openTag} = useOpenTargets();
+  const {title, path, journalDate, backlinkCount} = page;
+  const status = path ? formatEditedLabel(page.mtime, now) : 'No notes yet';
+  const menuActions = [
+    {
+      title: pages.isFavorite(title) ? 'Remove from favorites' : 'Add to favorites',
+      onSelect: () => onToggleFavorite(page),
+    },
+    path && !journalDate && {title: 'Rename', onSelect: () => onRename(page)},
+    path && {title: 'Delete', isDestructive: true, onSelect: () => onDelete(page)},
+  ].filter(Boolean);
+  const swipeAction = path
+    ? {icon: 'delete', label: 'Delete', isDestructive: true, onPress: () => onDelete(page)}
+    : {icon: 'star', label: 'Remove', onPress: () => onToggleFavorite(page)};
+
+  // The key closes a swiped row when the list recycles it for another page.
+  return (
+    <SwipeRow key={page.pageKey} action={swipeAction}>
+      <Touchable
+        aria-label={`${title}, ${status}, ${formatCount(backlinkCount, 'backlink')}`}
+        feedback="highlight"
+        onPress={() => (path ? openPath(path) : openTag(title))}>
+        <View style={styles.row}>
+          <View style={styles.body}>
+            <PageTitle title={title} config={config} />
+            <Text variant="metadata" color="secondaryText">
+              {status}
+            </Text>
+          </View>
+          {backlinkCount > 0 && (
+            <View style={styles.backlinks}>
+              <Icon name="link" size={15} color="secondaryText" />
+              <Text variant="metadata" color="secondaryText">
+                {formatNumber(backlinkCount)}
+              </Text>
+            </View>
+          )}
+        </View>
+      </Touchable>
+      <View pointerEvents="box-none" style={styles.menu}>
+        <MenuButton
+          icon="more"
+          label={`Actions for ${title}`}
+          size={18}
+          color="secondaryText"
+          actions={menuActions}
+        />
+      </View>
+    </SwipeRow>
+  );
+});
+
+const MENU_INSET = 4;
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginHorizontal: MARGIN,
+    paddingVertical: 10,
+    paddingRight: MIN_TOUCH_SIZE + MENU_INSET - MARGIN,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  body: {flex: 1},
+  namespace: {fontWeight: '400', color: colors.secondaryText},
+  backlinks: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  menu: {position: 'absolute', top: 0, right: MENU_INSET, bottom: 0, justifyContent: 'center'},
+}));

@@ -1,0 +1,59 @@
+import {observer} from 'mobx-react-lite';
+import {listSearchablePropertyLines} from '../../database/searchable_text';
+import {getBlockFields} from '../../format/block_fields';
+import {getPlainText} from '../../format/markup/plain_text';
+import {normalizeSearchText} from '../../utils/search_text';
+import {useGraph} from '../app_context';
+import {Text} from '../common/text';
+import {BlockSummary} from '../content/block_summary';
+import {useOpenTargets} from '../hooks/use_open_targets';
+import {MatchedText} from './matched_text';
+import {ResultRow} from './result_row';
+
+const MAX_CRUMB_SOURCE_LENGTH = 200;
+
+function getFirstLineText(block) {
+  const [firstLine] = getBlockFields(block).displayText.trim().split('\n', 1);
+  return getPlainText(firstLine.slice(0, MAX_CRUMB_SOURCE_LENGTH), block.format);
+}
+
+function formatBreadcrumb({pageTitle, ancestors}) {
+  return [pageTitle, ...ancestors.map(getFirstLineText).filter(Boolean)].join(' › ');
+}
+
+/** Returns the properties that explain the match, as one line without link brackets. */
+function formatMatchingProperties(fields, terms, config) {
+  return listSearchablePropertyLines(fields, config)
+    .filter(line => terms.some(term => normalizeSearchText(line).includes(term)))
+    .join(' · ')
+    .replace(/\[\[|\]\]/g, '');
+}
+
+/** A block from `searchGraph`: the text around the match, and where the block is. */
+export const BlockResult = observer(function BlockResult({block, terms, onOpen}) {
+  const {config} = useGraph();
+  const {openBlock} = useOpenTargets();
+  const fields = getBlockFields(block);
+  const propertyText = formatMatchingProperties(fields, terms, config);
+  const hasText = fields.displayText.trim() !== '';
+
+  function revealBlock() {
+    onOpen();
+    openBlock(block);
+  }
+
+  return (
+    <ResultRow onPress={revealBlock}>
+      {hasText && <BlockSummary block={block} numberOfLines={3} highlightTerms={terms} />}
+      {propertyText !== '' && (
+        <Text variant={hasText ? 'metadata' : 'body'} numberOfLines={2}>
+          <MatchedText text={propertyText} terms={terms} />
+        </Text>
+      )}
+      <Text variant="metadata" color="secondaryText" numberOfLines={1}>
+        {Boolean(fields.marker) && <MatchedText text={`${fields.marker} · `} terms={terms} />}
+        {formatBreadcrumb(block)}
+      </Text>
+    </ResultRow>
+  );
+});

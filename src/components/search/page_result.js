@@ -1,0 +1,43 @@
+import {memo} from 'react';
+import {Text} from '../common/text';
+import {useOpenTargets} from '../hooks/use_open_targets';
+import {MatchedText} from './matched_text';
+import {ResultRow} from './result_row';
+
+function getIconName({path, journalDate}) {
+  if (journalDate) {
+    return 'calendar';
+  }
+  return path ? 'page' : 'tag';
+}
+
+/** A page from `searchGraph`. One without a file opens with its references and stays unwritten. */
+export const PageResult = memo(function PageResult({page, terms, onOpen}) {
+  const {openPath, openTag} = useOpenTargets();
+  const {title, path, alias} = page;
+
+  function openPage() {
+    onOpen();
+    if (path) {
+      openPath(path);
+    } else {
+      openTag(title);
+    }
+  }
+
+  return (
+    <ResultRow
+      icon={getIconName(page)}
+      label={alias ? `${title}, also named ${alias}` : title}
+      onPress={openPage}>
+      <Text variant="listTitle" numberOfLines={2}>
+        <MatchedText text={title} terms={terms} />
+      </Text>
+      {Boolean(alias) && (
+        <Text variant="metadata" color="secondaryText" numberOfLines={1}>
+          Also named <MatchedText text={alias} terms={terms} />
+        </Text>
+      )}
+    </ResultRow>
+  );
+});
