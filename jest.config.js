@@ -17,6 +17,8 @@ const TRANSFORMED_PACKAGES = [
 const sharedOptions = {
   transform: {'\\.(m?js|jsx|tsx?)$': ['babel-jest', {caller: {name: 'metro', platform: 'ios'}}]},
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  // Jest's resolver rejects the two-wildcard pattern in this package's export map.
+  moduleNameMapper: {'^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en'},
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dev/package.json'],
 };
 
@@ -30,6 +32,7 @@ function createPlatformProject(platform) {
     transform: {'\\.(m?js|jsx|tsx?)$': ['babel-jest', {caller: {name: 'metro', platform}}]},
     testMatch: [`${USER_INTERFACE_TESTS}**/*.test.js`],
     moduleNameMapper: {
+      ...sharedOptions.moduleNameMapper,
       // Metro resolves this entry too; the package's CommonJS build throws on a second render.
       '^react-native-draggable-flatlist$':
         '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',

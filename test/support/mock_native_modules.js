@@ -8,3 +8,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native's own TextInput mock lacks this method of the real component.
+require('react-native').TextInput.prototype.setSelection = jest.fn();

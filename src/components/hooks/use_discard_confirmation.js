@@ -6,7 +6,7 @@ import {ConfirmDialog} from '../common/confirm_dialog';
  * Asks before a form with `hasUnsavedInput` is left. Returns the dialog element, or null, for the
  * screen to render.
  */
-export function useDiscardConfirmation(hasUnsavedInput, {title, message}) {
+export function useDiscardConfirmation(hasUnsavedInput, {title, message, onDiscard}) {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState(null);
   usePreventRemove(hasUnsavedInput, ({data}) => setPendingAction(data.action));
@@ -22,6 +22,7 @@ export function useDiscardConfirmation(hasUnsavedInput, {title, message}) {
       isDestructive
       onConfirm={() => {
         setPendingAction(null);
+        onDiscard?.();
         navigation.dispatch(pendingAction);
       }}
       onCancel={() => setPendingAction(null)}

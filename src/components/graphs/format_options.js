@@ -1,0 +1,4 @@
+export const FORMAT_OPTIONS = [
+  {value: 'markdown', label: 'Markdown'},
+  {value: 'org', label: 'Org'},
+];

@@ -1,0 +1,20 @@
+import {registerSheet} from 'react-native-actions-sheet';
+import {BlockMenuSheet} from './block_menu_sheet';
+import {CalendarSheet} from './calendar_sheet';
+import {ConflictSheet} from './conflict_sheet';
+import {DateSheet} from './date_sheet';
+import {GraphsSheet} from './graphs_sheet';
+import {MediaSheet} from './media_sheet';
+import {PagePropertySheet} from './page_property_sheet';
+import {QueryClauseSheet} from './query_clause_sheet';
+import {ReferenceFilterSheet} from './reference_filter_sheet';
+
+registerSheet('block-menu', BlockMenuSheet);
+registerSheet('calendar', CalendarSheet);
+registerSheet('conflict', ConflictSheet);
+registerSheet('date', DateSheet);
+registerSheet('graphs', GraphsSheet);
+registerSheet('media', MediaSheet);
+registerSheet('page-property', PagePropertySheet);
+registerSheet('query-clause', QueryClauseSheet);
+registerSheet('reference-filter', ReferenceFilterSheet);
