@@ -1,0 +1,154 @@
+import {useCallback, useMemo, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {scheduleOnRN} from 'react-native-worklets';
+
+const LONG_PRESS_DURATION_MS = 350;
+const SWIPE_DISTANCE = 32;
+const SWIPE_VERTICAL_TOLERANCE = 12;
+const EDGE_SCROLL_DISTANCE = 72;
+const EDGE_SCROLL_STEP = 200;
+const UNREACHABLE_DISTANCE = 1e6;
+
+// In screens. The lifted row disappears when its cell leaves the rendered window.
+const WINDOW_SIZE = 5;
+const DRAG_WINDOW_SIZE = 31;
+
+/**
+ * The only user of react-native-draggable-flatlist, which lifts the row, moves it and scrolls at
+ * the edges. Its own pan gesture reports one axis and cancels every gesture beside it, so it is
+ * kept from activating, and a pan that reports both axes drives the list's animated values.
+ *
+ * `drag` is a BlockDrag. No gesture starts within `inputRange`, the shared `{top, bottom}` of the
+ * text input, where a long press selects text. Other props go to the FlatList.
+ */
+export function DraggableList({
+  ref,
+  drag,
+  inputRange,
+  renderRow,
+  onScrollOffsetChange,
+  ...listProps
+}) {
+  const [listValues, setListValues] = useState(null);
+  const [isDragging, setIsDragging] = useState(false);
+  const [liftCounts, setLiftCounts] = useState({});
+  const liftFunctions = useRef(new WeakMap());
+  const finger = useRef(null);
+
+  const reportFinger = useCallback(
+    scrollOffset => {
+      if (finger.current) {
+        drag.move(finger.current.translationX, finger.current.y + scrollOffset);
+      }
+    },
+    [drag],
+  );
+
+  const gesture = useMemo(() => {
+    if (!listValues) {
+      return Gesture.Manual().enabled(false);
+    }
+    const {scrollOffset, touchTranslate, activeCellOffset, activeCellSize, isTouchActiveNative} =
+      listValues;
+
+    function beginDrag({y}) {
+      const offsetY = y + scrollOffset.get();
+      const row = drag.begin(offsetY);
+      if (row) {
+        finger.current = {translationX: 0, y};
+        touchTranslate.set(0);
+        isTouchActiveNative.set(true);
+        liftFunctions.current.get(row)?.();
+        // With no size, the cell pushes no row aside, and the finger alone decides edge scrolling.
+        activeCellSize.set(0);
+        activeCellOffset.set(offsetY);
+        setIsDragging(true);
+      }
+    }
+
+    function moveDrag(event) {
+      if (finger.current) {
+        finger.current = event;
+        reportFinger(scrollOffset.get());
+      }
+    }
+
+    function endDrag(isDropped) {
+      if (finger.current) {
+        const {key} = drag.row;
+        finger.current = null;
+        drag.end(isDropped);
+        // The list ends its drag when a key changes, and the new cell has no leftover translation.
+        setLiftCounts(counts => ({...counts, [key]: (counts[key] ?? 0) + 1}));
+        setIsDragging(false);
+      }
+    }
+
+    function failInsideInput({allTouches}, stateManager) {
+      'worklet';
+      const offsetY = allTouches[0].y + scrollOffset.get();
+      const {top, bottom} = inputRange.get();
+      if (offsetY >= top && offsetY < bottom) {
+        stateManager.fail();
+      }
+    }
+
+    const {beginSwipe, releaseTouch} = drag;
+    const longPressPan = Gesture.Pan()
+      .withTestId('block-drag')
+      .activateAfterLongPress(LONG_PRESS_DURATION_MS)
+      .onTouchesDown(failInsideInput)
+      .onStart(({y}) => scheduleOnRN(beginDrag, {y}))
+      .onUpdate(({translationX, translationY, y}) => {
+        touchTranslate.set(translationY);
+        scheduleOnRN(moveDrag, {translationX, y});
+      })
+      .onEnd((_event, isCompleted) => scheduleOnRN(endDrag, isCompleted));
+    const swipe = Gesture.Pan()
+      .withTestId('block-swipe')
+      .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+      .failOffsetY([-SWIPE_VERTICAL_TOLERANCE, SWIPE_VERTICAL_TOLERANCE])
+      .onTouchesDown(failInsideInput)
+      .onStart(({y}) => scheduleOnRN(beginSwipe, y + scrollOffset.get()))
+      .onEnd(() => scheduleOnRN(releaseTouch));
+    return Gesture.Race(longPressPan, swipe);
+  }, [listValues, drag, inputRange, reportFinger]);
+
+  const renderItem = useCallback(
+    ({item, drag: liftRow, isActive}) => {
+      liftFunctions.current.set(item, liftRow);
+      return renderRow(item, isActive);
+    },
+    [renderRow],
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.fill}>
+        <DraggableFlatList
+          ref={ref}
+          renderItem={renderItem}
+          keyExtractor={({key}) => (liftCounts[key] ? `${key}:${liftCounts[key]}` : key)}
+          onAnimValInit={setListValues}
+          onScrollOffsetChange={scrollOffset => {
+            onScrollOffsetChange(scrollOffset);
+            reportFinger(scrollOffset);
+          }}
+          activationDistance={UNREACHABLE_DISTANCE}
+          autoscrollThreshold={EDGE_SCROLL_DISTANCE}
+          autoscrollSpeed={EDGE_SCROLL_STEP}
+          windowSize={isDragging ? DRAG_WINDOW_SIZE : WINDOW_SIZE}
+          containerStyle={styles.fill}
+          style={styles.fill}
+          {...listProps}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+});

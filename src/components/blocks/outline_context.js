@@ -1,0 +1,8 @@
+import {createContext, useContext} from 'react';
+
+export const OutlineContext = createContext(null);
+
+/** Returns what the rows of one OutlineList share: `{rowLayouts, reveal, drag}`. */
+export function useOutline() {
+  return useContext(OutlineContext);
+}
