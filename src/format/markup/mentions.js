@@ -7,6 +7,8 @@ import {flattenToInline, getInlineText} from './plain_text';
 // Letters and digits of the scripts that put spaces between words.
 const WORD_CHARACTER = /[\w\u00c0-\u024f\u0300-\u06ff\u1e00-\u1fff]/;
 const MAX_CHECKED_OCCURRENCE_COUNT = 10;
+/** Each occurrence costs one parse of the block, so longer blocks are not searched. */
+const MAX_SOURCE_LENGTH = 20000;
 
 function isInsideWord(text, offset) {
   return WORD_CHARACTER.test(text[offset - 1] ?? '') && WORD_CHARACTER.test(text[offset] ?? '');
@@ -40,6 +42,9 @@ function describeDisplay(block) {
  */
 export function linkFirstMention(block, titles) {
   const {source} = block;
+  if (source.length > MAX_SOURCE_LENGTH) {
+    return null;
+  }
   const occurrences = titles.flatMap(title => findWholeWords(source, title));
   if (occurrences.length === 0) {
     return null;

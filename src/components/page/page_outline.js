@@ -1,0 +1,87 @@
+import {useMemo} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {getPageIdentity} from '../../format/page_identity';
+import {findBlock} from '../../outline/tree';
+import {useGraph} from '../app_context';
+import {OutlineList} from '../blocks/outline_list';
+import {useEditingHeader} from '../blocks/use_editing_header';
+import {IndexingNotice} from '../index_status/indexing_notice';
+import {usePageActions} from '../pages/use_page_actions';
+import {useLinkedReferenceRows} from '../references/use_linked_reference_rows';
+import {useUnlinkedReferenceRows} from '../references/use_unlinked_reference_rows';
+import {PageHeader, ZoomHeader} from './page_header';
+import {PageHeaderButtons} from './page_header_buttons';
+import {useLocatedBlockKey} from './use_located_block_key';
+import {useNamespaceRows} from './use_namespace_rows';
+import {usePageEdits} from './use_page_edits';
+
+const INDEXING_ROW = {key: 'indexing', element: <IndexingNotice />};
+
+const renderTrailingRow = row => row.element;
+
+/** A loaded page as one list: header, outline, subpages and references; or one zoomed block. */
+export const PageOutline = observer(function PageOutline({
+  openDocument,
+  revealLocator,
+  zoomLocator,
+}) {
+  const navigation = useNavigation();
+  const {config} = useGraph();
+  const {path, document} = openDocument;
+  const page = useMemo(() => getPageIdentity(path, document, config), [path, document, config]);
+  const edits = usePageEdits(openDocument, page);
+  const {requestRename, requestDelete, dialog} = usePageActions();
+
+  const revealBlockKey = useLocatedBlockKey(openDocument, revealLocator);
+  const locatedZoomKey = useLocatedBlockKey(openDocument, zoomLocator);
+  const zoomBlock = locatedZoomKey === undefined ? null : findBlock(document, locatedZoomKey);
+  const zoomBlockKey = zoomBlock && !zoomBlock.isPreamble ? zoomBlock.key : undefined;
+  const isZoomed = zoomBlockKey !== undefined;
+
+  const namespaceRows = useNamespaceRows(page.pageKey);
+  const linkedReferences = useLinkedReferenceRows(page, edits.setProperty);
+  const unlinkedRows = useUnlinkedReferenceRows(page);
+
+  useEditingHeader(() => (
+    <PageHeaderButtons
+      page={page}
+      openDocument={openDocument}
+      onAddProperty={() => edits.editProperty(null)}
+      onSetAllCollapsed={isCollapsed => edits.setAllCollapsed({isCollapsed, zoomBlockKey})}
+      onRename={() => requestRename({title: page.title, path})}
+      onDelete={() => requestDelete({title: page.title, path}, {onDeleted: navigation.goBack})}
+    />
+  ));
+
+  const header = isZoomed ? (
+    <ZoomHeader
+      title={page.title}
+      openDocument={openDocument}
+      zoomBlockKey={zoomBlockKey}
+      onZoom={locator => navigation.setParams({zoomLocator: locator})}
+    />
+  ) : (
+    <PageHeader
+      title={page.title}
+      openDocument={openDocument}
+      onEditProperty={edits.editProperty}
+    />
+  );
+  const trailingRows = isZoomed
+    ? []
+    : [INDEXING_ROW, ...namespaceRows, ...linkedReferences.rows, ...unlinkedRows];
+
+  return (
+    <>
+      <OutlineList
+        sections={[{key: path, openDocument, header, zoomBlockKey, hidesPageProperties: true}]}
+        trailingRows={trailingRows}
+        renderTrailingRow={renderTrailingRow}
+        revealBlockKey={revealBlockKey}
+        onEndReached={isZoomed ? undefined : linkedReferences.loadMore}
+      />
+      {dialog}
+    </>
+  );
+});

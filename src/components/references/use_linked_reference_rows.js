@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import {parseReferenceFilters, printReferenceFilters} from '../../format/reference_filters';
+import {useGraph} from '../app_context';
+import {useIndexQuery} from '../hooks/use_index_query';
+import {useShowSheet} from '../hooks/use_show_sheet';
+import {LinkedReferencesHeader} from './reference_headers';
+import {createEntryRows, createErrorRow, createNoteRow} from './reference_rows';
+
+const INITIAL_LIMIT = 20;
+
+/**
+ * Returns the `rows` of the linked references of `page`, and `loadMore` for the end of the list.
+ * `setPageProperty(key, value)` stores changed filters in the page's `filters` property.
+ */
+export function useLinkedReferenceRows(page, setPageProperty) {
+  const {references} = useGraph();
+  const showSheet = useShowSheet();
+  const [limit, setLimit] = useState(INITIAL_LIMIT);
+  const filterText = page.properties.find(({key}) => key === 'filters')?.value ?? null;
+  const filters = parseReferenceFilters(filterText);
+  const {data, isLoading, error, reload} = useIndexQuery(
+    () => references.listLinked(page.pageKey, {filters, limit}),
+    [page.pageKey, filterText, limit],
+  );
+
+  const changeFilters = newFilters => setPageProperty('filters', printReferenceFilters(newFilters));
+
+  function editFilters() {
+    showSheet('reference-filter', {pageKey: page.pageKey, filters, onChange: changeFilters});
+  }
+
+  function createRows() {
+    if (error) {
+      return [createErrorRow('linked:error', reload)];
+    }
+    if (!data || (data.totalCount === 0 && filters.length === 0)) {
+      return [];
+    }
+    const header = (
+      <LinkedReferencesHeader
+        count={data.totalCount}
+        filters={filters}
+        onEditFilters={editFilters}
+        onChangeFilters={changeFilters}
+      />
+    );
+    const entryRows =
+      data.totalCount > 0
+        ? createEntryRows('linked', data.entries)
+        : [
+            createNoteRow('linked:empty', {
+              text: 'No reference passes these filters. Tap one to remove it.',
+            }),
+          ];
+    return [{key: 'linked:header', element: header}, ...entryRows];
+  }
+
+  function loadMore() {
+    if (data?.hasMore && !isLoading) {
+      // Every load starts from the first entry, so doubling keeps the total work linear.
+      setLimit(2 * limit);
+    }
+  }
+
+  return {rows: createRows(), loadMore};
+}
