@@ -1,0 +1,16 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="48dp"
+  android:height="48dp"
+  android:viewportWidth="48"
+  android:viewportHeight="48">
+  <path android:fillColor="@color/accent" android:pathData="M2,24a22,22 0 1 0 44,0a22,22 0 1 0 -44,0z" />
+  <group android:translateX="12" android:translateY="12">
+    <path
+      android:pathData="M5,6.5h14V19H5zM5,10.5h14M9,4v3M15,4v3"
+      android:strokeColor="#FFFFFF"
+      android:strokeLineCap="round"
+      android:strokeLineJoin="round"
+      android:strokeWidth="2" />
+  </group>
+</vector>
