@@ -11,6 +11,7 @@ const PLAYER_URL = /^https:\/\/(www\.youtube\.com\/embed|player\.vimeo\.com\/vid
 export function createPreview(page, server) {
   const problems = [];
   const allowedPatterns = [];
+  const settingsPath = path.join(server.stateDirectory, 'settings/settings');
 
   page.on('pageerror', error => problems.push(`Uncaught error: ${error.stack}`));
   page.on('console', message => {
@@ -54,7 +55,6 @@ export function createPreview(page, server) {
   }
 
   function writeSettings(settings) {
-    const settingsPath = path.join(server.stateDirectory, 'settings/settings');
     fs.writeFileSync(settingsPath, JSON.stringify({version: 1, ...settings}));
   }
 
@@ -68,6 +68,7 @@ export function createPreview(page, server) {
     writeFile,
     writeGraph,
     listFiles,
+    readSettings: () => JSON.parse(fs.readFileSync(settingsPath, 'utf8')),
     writeSampleGraph: (today = DEFAULT_NOW) => writeSampleGraph(getPath(''), today),
     deleteFile: (filePath, graphName) => fs.rmSync(getPath(filePath, graphName)),
 
