@@ -7,7 +7,7 @@ import {findTitleError, getPagePath} from '../format/file_names';
 import {formatJournalTitle, parseJournalTitle} from '../format/journal_dates';
 import {getPageKey} from '../format/page_identity';
 import {createPageText} from '../format/page_text';
-import {isPagePath} from '../storage/graph_paths';
+import {getConflictOriginalPath, isPagePath} from '../storage/graph_paths';
 
 const DUPLICATE_TITLE_MESSAGE = 'A page with this name exists';
 
@@ -30,16 +30,15 @@ export const Pages = types
     const runExclusively = pLimit(1);
 
     /** Answers as soon as the file is indexed, and answers null only from a settled index. */
-    async function findIndexedFile(pageKey, expectedPath) {
+    async function findIndexedFile(pageKey) {
       const {index, files} = getParent(self);
       const {revision, isSettled} = index;
       const file = await index.read(findPageFile, pageKey);
       if (isSettled ? index.isComplete : file && (await files.stat(file.path))) {
         return file;
       }
-      index.prioritizeFile(expectedPath);
       await index.waitUntilSettled(() => index.revision !== revision);
-      return findIndexedFile(pageKey, expectedPath);
+      return findIndexedFile(pageKey);
     }
 
     /** Returns `path`, numbered if the file of another page or with a problem has that name. */
@@ -65,17 +64,20 @@ export const Pages = types
         ? await journals.findJournalPath(journalDate)
         : getPagePath(title, config);
 
-      let file = await findIndexedFile(pageKey, expectedPath);
+      index.prioritizeFile(expectedPath);
+      let file = await findIndexedFile(pageKey);
       const isExpectedPathUsed = !file && (await files.stat(expectedPath)) !== null;
       if (isExpectedPathUsed) {
         // The file may have arrived since the latest scan.
         await index.synchronize();
-        file = await findIndexedFile(pageKey, expectedPath);
+        file = await findIndexedFile(pageKey);
       }
       if (file?.title) {
         return {...file, hasFile: true, initialText: ''};
       }
-      if (file || (isExpectedPathUsed && !isPagePath(expectedPath, config))) {
+      const isIndexable =
+        isPagePath(expectedPath, config) && !getConflictOriginalPath(expectedPath);
+      if (file || (isExpectedPathUsed && !isIndexable)) {
         // A file with a problem, or a hidden one, is still this page's file.
         const path = file?.path ?? expectedPath;
         return {title, pageKey, path, journalDate, hasFile: true, initialText: ''};

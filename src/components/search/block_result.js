@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {listSearchablePropertyLines} from '../../database/searchable_text';
 import {getBlockFields} from '../../format/block_fields';
-import {getPlainText} from '../../format/markup/plain_text';
+import {getBlockLabel} from '../../format/markup/summary';
 import {normalizeSearchText} from '../../utils/search_text';
 import {useGraph} from '../app_context';
 import {Text} from '../common/text';
@@ -10,15 +10,10 @@ import {useOpenTargets} from '../hooks/use_open_targets';
 import {MatchedText} from './matched_text';
 import {ResultRow} from './result_row';
 
-const MAX_CRUMB_SOURCE_LENGTH = 200;
-
-function getFirstLineText(block) {
-  const [firstLine] = getBlockFields(block).displayText.trim().split('\n', 1);
-  return getPlainText(firstLine.slice(0, MAX_CRUMB_SOURCE_LENGTH), block.format);
-}
+const MAX_CRUMB_LENGTH = 40;
 
 function formatBreadcrumb({pageTitle, ancestors}) {
-  return [pageTitle, ...ancestors.map(getFirstLineText).filter(Boolean)].join(' › ');
+  return [pageTitle, ...ancestors.map(block => getBlockLabel(block, MAX_CRUMB_LENGTH))].join(' › ');
 }
 
 /** Returns the properties that explain the match, as one line without link brackets. */

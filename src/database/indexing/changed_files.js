@@ -17,12 +17,10 @@ async function selectStoredFiles(database, afterPath) {
 }
 
 function isUnchanged(entry, [, mtime, size, problemCode]) {
-  if (entry.problem) {
-    return entry.problem === problemCode;
-  }
-  return (
-    entry.mtime === mtime && entry.size === size && !TRANSIENT_PROBLEM_CODES.includes(problemCode)
-  );
+  const hasSameProblem = entry.problem
+    ? entry.problem === problemCode
+    : !TRANSIENT_PROBLEM_CODES.includes(problemCode);
+  return entry.mtime === mtime && entry.size === size && hasSameProblem;
 }
 
 /**

@@ -18,8 +18,8 @@ function getStemKey(path) {
 /**
  * Keeps one open index database in step with a graph's files, for one `config`.
  *
- * All writes go through one queue. A batch of a synchronization reads its files inside that queue
- * and skips those that the app has saved since the scan began, so it never replaces a newer save.
+ * All writes go through one queue. When its turn comes, a batch of a synchronization drops the files
+ * that the app has saved since the scan began, so it never replaces a newer save.
  */
 export class Indexer {
   #files;
@@ -71,17 +71,18 @@ export class Indexer {
     await deleteStaleTemporaryFiles(this.#files, scan.temporaryFiles);
 
     const totalCount = entries.length;
+    let previousWrite = null;
     while (entries.length > 0) {
-      const urgentEntries = this.#takeUrgentEntries(entries);
-      const isUrgent = urgentEntries.length > 0;
-      const batch = isUrgent ? urgentEntries : takeBatch(entries);
-      await this.#enqueueWrite(() =>
-        this.#readAndWrite(batch.filter(entry => !this.#updatedPaths.has(entry.path))),
-      );
-      if (entries.length > 0) {
-        await onBatch({completedCount: totalCount - entries.length, totalCount, isUrgent});
-      }
+      const isUrgent = this.#urgentStemKeys.size > 0;
+      const batch = isUrgent ? this.#takeUrgentEntries(entries) : takeBatch(entries);
+      const progress = {completedCount: totalCount - entries.length, totalCount, isUrgent};
+      // The next files are read while SQLite writes the previous ones.
+      const [changes] = await Promise.all([this.#readChanges(batch), previousWrite]);
+      previousWrite = this.#enqueueWrite(() =>
+        this.#write(changes.filter(({path}) => !this.#updatedPaths.has(path))),
+      ).then(() => progress.completedCount < totalCount && onBatch(progress));
     }
+    await previousWrite;
     return {changedCount: totalCount, unreadableDirectories: scan.unreadableDirectories};
   }
 
@@ -92,9 +93,6 @@ export class Indexer {
   }
 
   #takeUrgentEntries(entries) {
-    if (this.#urgentStemKeys.size === 0) {
-      return [];
-    }
     const urgentEntries = remove(entries, ({path}) => this.#urgentStemKeys.has(getStemKey(path)));
     this.#urgentStemKeys.clear();
     return urgentEntries;
@@ -110,17 +108,17 @@ export class Indexer {
       : {...entry, isRemoved: true};
   }
 
-  async #readAndWrite(entries) {
+  async #readChanges(entries) {
     if (this.#isClosed) {
       throw new Error('The index is closed');
     }
-    await this.#write(await this.#limitReads.map(entries, entry => this.#readChange(entry)));
+    return this.#limitReads.map(entries, entry => this.#readChange(entry));
   }
 
   async #write(changes) {
     const promotedEntries = await writeChanges(await this.#databasePromise, changes, this.#config);
     if (promotedEntries.length > 0) {
-      await this.#readAndWrite(promotedEntries);
+      await this.#write(await this.#readChanges(promotedEntries));
     }
   }
 }

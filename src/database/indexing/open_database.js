@@ -1,5 +1,4 @@
 import omit from 'lodash/omit';
-import {v5 as createNameUuid} from 'uuid';
 import {SCHEMA_STATEMENTS, SCHEMA_VERSION} from '../schema';
 
 // Any other config value can change what is indexed.
@@ -20,11 +19,6 @@ const CORRUPTION_PATTERN = /malformed|not a database|no such table|readonly data
 /** Returns a string that differs whenever the same files would give different rows. */
 export function getIndexSignature(config) {
   return JSON.stringify([SCHEMA_VERSION, omit(config, UNINDEXED_CONFIG_KEYS)]);
-}
-
-/** Returns a short file name of safe characters, whatever `graphName` holds. */
-export function getDatabaseName(graphName) {
-  return `index-${createNameUuid(graphName, createNameUuid.URL)}.sqlite`;
 }
 
 export function isCorruptionError(error) {
@@ -61,6 +55,8 @@ export async function openIndexDatabase(databases, {name, config, isRebuild}) {
   const signature = getIndexSignature(config);
   const currentDatabase = isRebuild ? null : await openIfCurrent(databases, name, signature);
   const database = currentDatabase ?? (await createDatabase(databases, name, signature));
+  // With these two, a commit does not wait for the disk, and a power loss still corrupts nothing.
+  await database.execute('PRAGMA journal_mode = WAL', []);
   await database.execute('PRAGMA synchronous = NORMAL', []);
   await database.execute('PRAGMA cache_size = -16000', []);
   return database;

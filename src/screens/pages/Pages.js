@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {RefreshControl, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useApp, useGraph} from '../../components/app_context';
@@ -10,12 +10,12 @@ import {MenuButton} from '../../components/common/menu_button';
 import {SearchField} from '../../components/common/search_field';
 import {SectionLabel} from '../../components/common/section_label';
 import {useHeaderRight} from '../../components/hooks/use_header_right';
+import {useRescanControl} from '../../components/hooks/use_rescan_control';
 import {FilteredList} from '../../components/index_status/filtered_list';
 import {IndexErrorState} from '../../components/index_status/index_error_state';
 import {PageRow} from '../../components/pages/page_row';
 import {usePageActions} from '../../components/pages/use_page_actions';
 import {usePageList} from '../../components/pages/use_page_list';
-import {useTheme} from '../../theme/theme';
 import {MARGIN} from '../../theme/tokens';
 
 const SORT_OPTIONS = [
@@ -63,10 +63,8 @@ const EmptyPageList = observer(function EmptyPageList({query, title}) {
 
 export const PagesScreen = observer(function PagesScreen() {
   const navigation = useNavigation();
-  const graph = useGraph();
-  const {colors} = useTheme();
   const [filterText, setFilterText] = useState('');
-  const [isRescanning, setIsRescanning] = useState(false);
+  const rescanControl = useRescanControl();
   const query = usePageList(filterText);
   const {requestDelete, requestRename, toggleFavorite, dialog} = usePageActions();
 
@@ -76,12 +74,6 @@ export const PagesScreen = observer(function PagesScreen() {
       <IconButton icon="add" label="New page" onPress={() => navigation.navigate('NewPage')} />
     </>,
   );
-
-  async function rescan() {
-    setIsRescanning(true);
-    await graph.rescan();
-    setIsRescanning(false);
-  }
 
   const renderRow = ({item: row}) =>
     row.type === 'label' ? (
@@ -108,15 +100,7 @@ export const PagesScreen = observer(function PagesScreen() {
         ListEmptyComponent={<EmptyPageList query={query} title={filterText.trim()} />}
         onEndReached={query.loadMore}
         onEndReachedThreshold={2}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRescanning}
-            onRefresh={rescan}
-            tintColor={colors.secondaryText}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.card}
-          />
-        }
+        refreshControl={rescanControl}
       />
       {dialog}
     </>

@@ -5,7 +5,6 @@ import pLimit from 'p-limit';
 import {readIndexSummary} from '../../database/index_summary';
 import {Indexer} from '../../database/indexing/indexer';
 import {
-  getDatabaseName,
   getIndexSignature,
   isCorruptionError,
   openIndexDatabase,
@@ -69,7 +68,7 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
     const {name, files, config} = getParent(self);
     const {databases} = getEnv(self).services;
     const databasePromise = Promise.allSettled([indexer?.close()]).then(() =>
-      openIndexDatabase(databases, {name: getDatabaseName(name), config, isRebuild}),
+      openIndexDatabase(databases, {name: `index/${name}`, config, isRebuild}),
     );
     indexer = new Indexer({files, config, databasePromise});
   }
@@ -197,7 +196,9 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
 
     /** Has a synchronization in progress index the files named like `path` next. */
     prioritizeFile(path) {
-      indexer?.prioritize(path);
+      if (!self.isComplete) {
+        indexer?.prioritize(path);
+      }
     },
 
     /** Resolves with `queryFunction(database, ...args)`, which sees every save made so far. */

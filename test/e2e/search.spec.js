@@ -1,0 +1,58 @@
+import {expect, test} from './support/test';
+
+async function searchFor(page, text) {
+  await page.getByRole('tab', {name: 'Search'}).click();
+  await page.getByLabel('Search pages and blocks').fill(text);
+}
+
+test('a search without diacritics finds a page and opens it', async ({page, preview}) => {
+  await preview.open({files: {'pages/Café plan.md': '- Open at seven\n'}});
+  await searchFor(page, 'cafe');
+  await page.getByRole('button', {name: 'Café plan', exact: true}).click();
+  await expect(page.getByTestId('block').getByText('Open at seven')).toBeVisible();
+});
+
+test('a block result opens its page at the block, under a collapsed parent', async ({
+  page,
+  preview,
+}) => {
+  const text = `${'- filler\n'.repeat(300)}- Shelf\n  collapsed:: true\n\t- Celadon glaze\n`;
+  await preview.open({files: {'pages/Kiln.md': text}});
+  await searchFor(page, 'celadon');
+  await page.getByText('Kiln › Shelf').click();
+  await expect(page.getByTestId('block').getByText('Celadon glaze')).toBeInViewport();
+  expect(preview.readFile('pages/Kiln.md')).toBe(text);
+});
+
+test('more than 200 matches show a notice', async ({page, preview}) => {
+  await preview.open({files: {'pages/Kiln.org': '* clay\n'.repeat(201)}});
+  await searchFor(page, 'clay');
+  await expect(page.getByText('Showing the first 200 results')).toBeVisible();
+});
+
+test('a search without matches says so', async ({page, preview}) => {
+  await preview.open({files: {'pages/Kiln.md': '- clay\n'}});
+  await searchFor(page, 'porcelain');
+  await expect(page.getByRole('heading', {name: 'No results'})).toBeVisible();
+});
+
+test('a recent search can be repeated after a restart', async ({page, preview}) => {
+  await preview.open({files: {'pages/Kiln.md': '- red clay\n'}});
+  await searchFor(page, 'clay');
+  await page.keyboard.press('Enter');
+  await expect.poll(() => preview.readSettings().recentSearches).toEqual(['clay']);
+  await preview.restart();
+  await searchFor(page, '');
+  await page.getByRole('button', {name: 'clay', exact: true}).click();
+  await expect(page.getByText('red clay')).toBeVisible();
+});
+
+test('open results follow a file that changed outside', async ({page, preview}) => {
+  await preview.open({files: {'pages/Kiln.md': '- red clay\n'}});
+  await searchFor(page, 'clay');
+  await expect(page.getByText('red clay')).toBeVisible();
+  await preview.sendToBackground();
+  preview.writeFile('pages/Glaze.md', '- white clay\n');
+  await preview.resume();
+  await expect(page.getByText('white clay')).toBeVisible();
+});
