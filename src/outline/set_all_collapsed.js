@@ -1,16 +1,32 @@
+import {getBlockFields} from '../format/block_fields';
 import {selectBlockEnd} from './block_text';
 import {setCollapsed} from './collapse';
 import {withBlocks} from './edit_document';
 import {findCaretIndex} from './selection';
 import {findBlockIndex, findPrecedingIndex, getSubtreeEnd, getTopDepth, hasChildren} from './tree';
 
+/** Returns a predicate on `(block, index)` for the parents that the command changes. */
+function createChangeFilter(document, {isCollapsed, zoomBlockKey}) {
+  const {blocks} = document;
+  const zoomIndex = findBlockIndex(document, zoomBlockKey);
+  const end = zoomIndex === -1 ? blocks.length : getSubtreeEnd(blocks, zoomIndex);
+  return (block, index) =>
+    index > zoomIndex &&
+    index < end &&
+    hasChildren(blocks, index) &&
+    getBlockFields(block).isCollapsed !== isCollapsed;
+}
+
 function selectVisibleAncestor(document, selection, topDepth) {
+  const {blocks} = document;
   const index = findCaretIndex(document, selection);
-  if (index === -1 || document.blocks[index].depth <= topDepth) {
-    return selection;
-  }
-  const ancestor = document.blocks[findPrecedingIndex(document.blocks, index, topDepth)];
-  return selectBlockEnd(ancestor);
+  return index === -1 || blocks[index].depth <= topDepth
+    ? selection
+    : selectBlockEnd(blocks[findPrecedingIndex(blocks, index, topDepth)]);
+}
+
+export function canSetAllCollapsed(document, selection, options) {
+  return document.blocks.some(createChangeFilter(document, options));
 }
 
 /**
@@ -18,16 +34,13 @@ function selectVisibleAncestor(document, selection, topDepth) {
  * null; a selection that becomes hidden moves to its visible ancestor.
  */
 export function setAllCollapsed(document, selection, {isCollapsed, zoomBlockKey}) {
-  const zoomIndex = findBlockIndex(document, zoomBlockKey);
-  const end = zoomIndex === -1 ? document.blocks.length : getSubtreeEnd(document.blocks, zoomIndex);
-  const blocks = document.blocks.map((block, index) =>
-    index > zoomIndex && index < end && hasChildren(document.blocks, index)
-      ? setCollapsed(block, isCollapsed, document)
-      : block,
-  );
-  if (blocks.every((block, index) => block === document.blocks[index])) {
+  const isChanged = createChangeFilter(document, {isCollapsed, zoomBlockKey});
+  if (!document.blocks.some(isChanged)) {
     return null;
   }
+  const blocks = document.blocks.map((block, index) =>
+    isChanged(block, index) ? setCollapsed(block, isCollapsed, document) : block,
+  );
   return {
     document: withBlocks(document, blocks),
     selection: isCollapsed

@@ -6,7 +6,8 @@ const MONTHS_BY_UNIT = {m: 1, y: 12};
 // Instants here are local wall-clock values encoded as UTC, so daylight saving never shifts them.
 const toInstant = (date, time) => Date.parse(`${date}T${time.padStart(5, '0')}Z`);
 
-function parseRepeater(timestamp) {
+/** Returns the `{kind, count, unit}` of a timestamp's repeater, or null when it does not repeat. */
+export function parseRepeater(timestamp) {
   const [, kind, count, unit] = REPEATER_PATTERN.exec(timestamp?.repeater ?? '') ?? [];
   return Number(count) > 0 ? {kind, count: Number(count), unit} : null;
 }

@@ -1,0 +1,26 @@
+import {BLOCK_ACTIONS} from './block_actions';
+import {isActionEnabled, suspendKeyboard} from './use_action_context';
+
+const MENU_GROUPS = [
+  [BLOCK_ACTIONS.zoom, BLOCK_ACTIONS.collapseAll, BLOCK_ACTIONS.expandAll],
+  [BLOCK_ACTIONS.copyText, BLOCK_ACTIONS.copyReference, BLOCK_ACTIONS.copyEmbed],
+  [BLOCK_ACTIONS.duplicate, BLOCK_ACTIONS.moveToPage, BLOCK_ACTIONS.delete],
+];
+
+async function showBlockMenu(context) {
+  const {graph, editor, showSheet} = context;
+  const groups = MENU_GROUPS.map(actions =>
+    actions.filter(action => isActionEnabled(action, graph)),
+  ).filter(actions => actions.length > 0);
+  const action = await showSheet('block-menu', {groups});
+  // A reload of the file can end editing while the sheet is open.
+  if (action && editor.mode !== null) {
+    action.perform(context);
+  }
+}
+
+export const BLOCK_MENU_ACTION = {
+  label: 'Block menu',
+  icon: 'more',
+  perform: context => suspendKeyboard(context.editor, () => showBlockMenu(context)),
+};

@@ -1,0 +1,156 @@
+import {getParent, getRoot, types} from 'mobx-state-tree';
+import {v4 as createUuid} from 'uuid';
+import {getBlockFields} from '../format/block_fields';
+import {findTitleError} from '../format/file_names';
+import {getPageIdentity, getPageKey} from '../format/page_identity';
+import {isHiddenProperty, isValidPropertyKey, normalizePropertyKey} from '../format/properties';
+import {matchReferenceAt} from '../format/references';
+import {addProperty} from '../outline/add_property';
+import {ensureBlockId} from '../outline/ensure_block_id';
+import {findCompletion} from '../outline/find_completion';
+import {insertTemplate} from '../outline/insert_template';
+import {findBlockIndex} from '../outline/tree';
+
+function formatTag(title, format) {
+  const isOneWord = matchReferenceAt(`#${title}`, 0, format)?.target === title;
+  return isOneWord ? `#${title}` : `#[[${title}]]`;
+}
+
+/** Autocomplete in the editor: what is being typed, its candidates, and the edit that each makes. */
+export const Suggestions = types
+  .model('Suggestions')
+  .views(self => ({
+    /** The result of `findCompletion` at the editor's caret, or null. */
+    get completion() {
+      const {mode, text, selection, openDocument} = getParent(self).editor;
+      if (mode !== 'text' || selection.start !== selection.end) {
+        return null;
+      }
+      const completion = findCompletion(text, selection.end, openDocument.document.format);
+      // Tapping into a block that ends with a tag is not typing that tag.
+      return openDocument.draft || completion?.query === '' ? completion : null;
+    },
+  }))
+  .actions(self => {
+    const getGraph = () => getParent(self);
+    const showNotice = message => getRoot(self).notices.show({message});
+    let isAddingId = false;
+
+    function replaceCompletion(text) {
+      if (self.completion) {
+        getGraph().editor.replaceText(self.completion.start, self.completion.end, text);
+      }
+    }
+
+    /** Resolves with the new id of `indexedBlock`, or with null when the block has changed. */
+    async function addBlockId(indexedBlock) {
+      const id = createUuid();
+      isAddingId = true;
+      try {
+        return (await getGraph().documents.editBlock(indexedBlock, ensureBlockId, {id})) && id;
+      } finally {
+        isAddingId = false;
+      }
+    }
+
+    return {
+      replaceCompletion,
+
+      /** Resolves with the rows of `index.suggestPages`, then `{title, isNew}` for an unknown name. */
+      async listPages(query) {
+        const {config, index} = getGraph();
+        const title = query.trim();
+        const pageKey = getPageKey(title, config);
+        // Each save indexes the unfinished reference itself as a page without a file.
+        const pages = (await index.suggestPages(title)).filter(
+          page => page.path || page.aliasOf || page.title !== title || page.backlinkCount > 1,
+        );
+        const isNew =
+          !findTitleError(title, config) && pages.every(page => page.pageKey !== pageKey);
+        return isNew ? [...pages, {title, pageKey, isNew}] : pages;
+      },
+
+      /** Resolves with the matching IndexedBlocks, less the edited block. */
+      async listBlocks(query) {
+        const {editor, index} = getGraph();
+        const {openDocument, blockKey} = editor;
+        if (!openDocument || query.trim() === '') {
+          return [];
+        }
+        const position = findBlockIndex(openDocument.document, blockKey);
+        const blocks = await index.suggestBlocks(query);
+        return blocks.filter(
+          block => block.path !== openDocument.path || block.position !== position,
+        );
+      },
+
+      /** Resolves with `{key}` for the keys in use, then `{key, isNew}` for an unknown one. */
+      async listPropertyKeys(query) {
+        const keys = await getGraph().index.suggestPropertyKeys(query);
+        const typedKey = normalizePropertyKey(query);
+        const isNew =
+          isValidPropertyKey(typedKey) && !isHiddenProperty(typedKey) && !keys.includes(typedKey);
+        return [...keys.map(key => ({key})), ...(isNew ? [{key: typedKey, isNew}] : [])];
+      },
+
+      async listPropertyValues(key, query) {
+        const values = await getGraph().index.suggestPropertyValues(
+          normalizePropertyKey(key),
+          query,
+        );
+        return values.filter(value => value !== query.trim());
+      },
+
+      choosePage(title) {
+        const {openDocument} = getGraph().editor;
+        const isTag = self.completion?.kind === 'tag';
+        replaceCompletion(
+          isTag ? `${formatTag(title, openDocument.document.format)} ` : `[[${title}]]`,
+        );
+      },
+
+      /** Saves the id on `indexedBlock` before writing the reference, so that it never dangles. */
+      async chooseBlock(indexedBlock) {
+        if (isAddingId) {
+          return;
+        }
+        const {editor} = getGraph();
+        const {blockKey} = editor;
+        const id = getBlockFields(indexedBlock).id ?? (await addBlockId(indexedBlock));
+        if (!id) {
+          showNotice('That block has changed. Choose it again.');
+          return;
+        }
+        // Typing may have continued, and the edit above ends the draft of a block on the same page.
+        const completion =
+          editor.blockKey === blockKey &&
+          findCompletion(editor.text, editor.selection.end, editor.openDocument.document.format);
+        if (completion?.kind === 'block') {
+          editor.replaceText(completion.start, completion.end, `((${id}))`);
+        }
+      },
+
+      choosePropertyKey(key) {
+        const {editor} = getGraph();
+        const {start, end} = self.completion;
+        editor.replaceText(Math.max(0, start - 1), end, '');
+        editor.runCommand(addProperty, {key});
+      },
+
+      /** Inserts a `{name, block}` of `index.listTemplates` at the editor's caret. */
+      async insertTemplate({name, block}) {
+        const {config, editor, index} = getGraph();
+        const templateBlocks = await index.listBlockSubtree(block);
+        if (editor.mode !== 'text') {
+          return;
+        }
+        const {path, document} = editor.openDocument;
+        const pageTitle = getPageIdentity(path, document, config).title;
+        if (
+          !editor.runCommand(insertTemplate, {templateBlocks, now: new Date(), pageTitle, config})
+        ) {
+          showNotice(`The template “${name}” is empty`);
+        }
+      },
+    };
+  });
