@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   'lucide-react-native',
   'edn-data',
+  'mobx',
   'node-diff3',
   'p-limit',
   'uuid',
