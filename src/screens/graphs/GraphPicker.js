@@ -20,7 +20,7 @@ function describeGraphs({hasScanError, names}) {
   if (names.length === 0) {
     return "No graphs yet — create one, or copy a graph folder into the app's folder in Files.";
   }
-  return 'Open one of your graphs, or create a new one.';
+  return 'Open a graph, or create a new one.';
 }
 
 /** The first screen, shown until a graph is open. */
