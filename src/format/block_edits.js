@@ -35,11 +35,12 @@ export function setBlockProperty(block, key, value, pageDocument) {
   return setBlockContent(block, content, pageDocument);
 }
 
-/** Closes the code fences, `#+BEGIN` blocks and formulas that could absorb later blocks. */
+/** Closes a code fence, `#+BEGIN` block or formula that could absorb later blocks. */
 export function closeOpenRegions(content, format) {
   const {unclosedOpeners} = parseLayout(content, {format, isPreamble: false});
-  const closers = unclosedOpeners.map(getRegionCloser).filter(Boolean);
-  return closers.length === 0 ? content : [content.trimEnd(), ...closers.reverse()].join('\n');
+  // The first region then extends to the last line, and so contains the later openers.
+  const closer = unclosedOpeners.map(getRegionCloser).find(Boolean);
+  return closer ? `${content.trimEnd()}\n${closer}` : content;
 }
 
 /** Returns the whitespace before a Markdown bullet, or the stars of an Org headline. */
@@ -78,7 +79,7 @@ export function createBlock({content = '', depth = 0, indent}, pageDocument) {
   const prefix = getSyntax(format).formatPrefix(indent ?? getDefaultIndent(depth, pageDocument));
   const source = (format === 'org' ? prefix : prefix.trimEnd()) + lineEnding;
   const block = {key: createBlockKey(), format, depth, isPreamble: false, source};
-  return setBlockContent(block, content, pageDocument);
+  return setBlockContent(block, content.replace(/\r\n/g, '\n'), pageDocument);
 }
 
 /** Creates an empty preamble, to be filled by `setBlockProperty` or `setBlockContent`. */

@@ -1,12 +1,13 @@
-import {parseLayout} from './block_layout';
+import {isDisplayedKind, parseLayout} from './block_layout';
 import {getBlockContent} from './block_lines';
-import {MARKER_SOURCE, TASK_STATE_BY_MARKER} from './markers';
+import {MARKERS, MARKER_SOURCE, TASK_STATE_BY_MARKER} from './markers';
 
 const TASK_HEAD = `(?:(${MARKER_SOURCE})(?: +|$))?(?:\\[#([^\\s\\]])\\] *)?`;
 const HEAD_PATTERNS = {
   markdown: new RegExp(`^[ \\t]*(?:(#+)(?:[ \\t]+|(?=\\n)|$))?${TASK_HEAD}`),
   org: new RegExp(`^[ \\t]*()${TASK_HEAD}`),
 };
+const HEAD_INITIALS = ` \t#[${MARKERS.map(marker => marker[0]).join('')}`;
 const NO_HEAD = {length: 0, hashCount: 0, marker: null, priority: null};
 const NO_PROPERTIES = [];
 const MAX_HEADING_LEVEL = 6;
@@ -36,7 +37,7 @@ export function parseHead(content, format) {
 }
 
 function readHead(block, content) {
-  if (block.isPreamble) {
+  if (block.isPreamble || !HEAD_INITIALS.includes(content[0])) {
     return NO_HEAD;
   }
   const head = parseHead(content, block.format);
@@ -55,8 +56,8 @@ function readHeadingProperty(value, depth = 0) {
 
 function addLayoutFields(fields, block, head) {
   const {lines, kinds, properties, scheduled, deadline} = parseLayout(fields.content, block);
-  const displayLines = lines.filter((_, index) => /^(?:text|region)$/.test(kinds[index]));
-  const headLength = kinds[0] === 'text' || kinds[0] === 'region' ? head.length : 0;
+  const displayLines = lines.filter((_, index) => isDisplayedKind(kinds[index]));
+  const headLength = isDisplayedKind(kinds[0]) ? head.length : 0;
   fields.displayText = displayLines
     .join('\n')
     .slice(headLength)
@@ -77,6 +78,11 @@ function addLayoutFields(fields, block, head) {
   fields.headingLevel ??= readHeadingProperty(valuesByKey.get('heading'), block.depth);
 }
 
+/** Every line of properties, dates or a drawer has a colon, and only `key::` can be alone. */
+function mayHoldMetadata(block, content) {
+  return content.includes(block.isPreamble || content.includes('\n') ? ':' : '::');
+}
+
 /** Like `getBlockFields`, without the cache, for callers that visit each block once. */
 export function parseBlockFields(block) {
   const content = getBlockContent(block);
@@ -94,8 +100,7 @@ export function parseBlockFields(block) {
     deadline: null,
     properties: NO_PROPERTIES,
   };
-  // Every line that is not displayed as text contains a colon.
-  if (content.includes(':')) {
+  if (mayHoldMetadata(block, content)) {
     addLayoutFields(fields, block, head);
   } else {
     fields.displayText = content.slice(head.length).trim();

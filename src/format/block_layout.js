@@ -1,4 +1,4 @@
-import {MARKER_SOURCE} from './markers';
+import {HEAD_SOURCE} from './markers';
 import {isValidPropertyKey, normalizePropertyKey} from './properties';
 import {DRAWER_OPENER, REGION_OPENERS, createRegionFinder, findFrontMatterEnd} from './regions';
 import {parseTimestamp} from './timestamps';
@@ -19,8 +19,7 @@ const PROPERTY_PATTERNS = {
   frontMatter: /^([^\s:]+):[ \t]*/,
 };
 
-const createOpenerPattern = openers =>
-  new RegExp(`[ \\t]*(?:^(?:${MARKER_SOURCE}) +)?(${openers})`, 'y');
+const createOpenerPattern = openers => new RegExp(`[ \\t]*(?:^${HEAD_SOURCE})?(${openers})`, 'y');
 
 const OPENER_PATTERNS = {
   markdown: createOpenerPattern(REGION_OPENERS.markdown),
@@ -32,6 +31,8 @@ const PLANNING_ENTRY = /(SCHEDULED|DEADLINE): +(<[^<>]*>)|CLOSED: +\[[^[\]]*\]/g
 const QUOTE_LINE = /^[ \t]*>/;
 const LIST_LINE = /^[ \t]*(?:[*+]|\d+\.) /;
 const DRAWER_END = /^[ \t]*:END:[ \t]*$/i;
+
+export const isDisplayedKind = kind => kind === 'text' || kind === 'region';
 
 export const isBlankLine = line => line.trim() === '';
 
@@ -119,6 +120,9 @@ function startsParagraph({lines, kinds}, lineIndex) {
 
 function addLine(layout, lineIndex, format, isPreamble) {
   const line = layout.lines[lineIndex];
+  if (!line.includes(':')) {
+    return;
+  }
   const directive = isPreamble && readProperty(line, 'directive', lineIndex);
   if (directive) {
     addProperty(layout, directive);

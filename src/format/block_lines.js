@@ -85,7 +85,7 @@ export function replaceSourceContent(block, content, lineEnding) {
     return '';
   }
   const oldLines = splitSourceLines(block);
-  const texts = content.split(/\r?\n/);
+  const texts = content.split('\n');
   const matches = matchLines(oldLines, texts);
   const firstPrefix = getFirstLinePrefix(block, oldLines[0], texts[0]);
   const {continuationIndent} = readBlockPrefix({...block, source: firstPrefix});

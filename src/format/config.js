@@ -5,8 +5,6 @@ import {findMapEntries} from './edn_entries';
 import {DEFAULT_JOURNAL_TITLE_FORMAT} from './journal_dates';
 import {normalizePropertyKey} from './properties';
 
-export const CONFIG_PATH = 'logseq/config.edn';
-
 const PARSE_OPTIONS = {mapAs: 'object', keywordAs: 'string', setAs: 'array', listAs: 'array'};
 const INDENT_UNITS = {'two-spaces': '  ', 'four-spaces': '    ', 'eight-spaces': '        '};
 const SUNDAY = 6;
@@ -28,7 +26,7 @@ function toMacros(value) {
 }
 
 /** Returns `readValue(ednKey)`, which parses only the requested value; undefined when absent. */
-export function createConfigReader(text) {
+function createConfigReader(text) {
   const entries = findMapEntries(text)?.entries;
   return ednKey => {
     const span = entries?.get(ednKey);
@@ -59,6 +57,7 @@ export function parseConfig(text) {
       .map(prefix => prefix.replace(/^\//, ''))
       .filter(isText),
     favorites: toTextList(readValue('favorites')),
+    defaultHome: readValue('default-home') ?? null,
     journalTemplate: isText(journalTemplate) ? journalTemplate : null,
     macros: toMacros(readValue('macros')),
     weekStartsOn: ((Number.isInteger(startOfWeek) ? Math.abs(startOfWeek) : SUNDAY) + 1) % 7,

@@ -96,7 +96,10 @@ export function parseDate(text, pattern) {
 }
 
 /** Formats a `yyyy-MM-dd` date in `pattern`, with English names. */
-export function formatDate(date, pattern) {
-  const [year, month, day] = date.split('-').map(Number);
-  return format(new Date(year, month - 1, day, 12), normalizePattern(pattern));
-}
+export const formatDate = memoize(
+  (date, pattern) => {
+    const [year, month, day] = date.split('-').map(Number);
+    return format(new Date(year, month - 1, day, 12), normalizePattern(pattern));
+  },
+  (date, pattern) => date + pattern,
+);

@@ -93,7 +93,7 @@ export function replaceEditableText(content, text, context) {
   const typedLines = text.split(/\r?\n/);
   const newLines = typedLines.slice(0, countLinesBeforeTrailingBlanks(typedLines));
   const newText = newLines.join('\n');
-  if (newText === oldParts.visibleLines.join('\n')) {
+  if ([text, newText].includes(oldParts.visibleLines.join('\n'))) {
     return content;
   }
   let body = restoreAtOldPositions(newLines, oldParts);

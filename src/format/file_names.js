@@ -1,4 +1,5 @@
 import {normalizeUnicode} from './page_keys';
+import {matchReferenceAt} from './reference_scanner';
 
 const PAGE_EXTENSION = /\.(md|markdown|org)$/i;
 const ESCAPED_BYTE = /%[0-7][0-9a-f]/gi;
@@ -102,8 +103,9 @@ export function findTitleError(title, config = {fileNameFormat: 'legacy'}) {
   if (byteCount > MAX_FILE_NAME_BYTES) {
     return 'This name is too long';
   }
-  const unpairedText = title.replace(/\[\[[^[\]]+\]\]/g, '_');
-  return /\[\[|\]\]|\]$/.test(unpairedText)
-    ? 'A name cannot end with “]” or have unpaired double brackets'
-    : null;
+  if (/\[\[|\]\]|\]$/.test(title.replace(/\[\[[^[\]]+\]\]/g, '_'))) {
+    return 'A name cannot end with “]” or have unpaired double brackets';
+  }
+  const isLinkable = matchReferenceAt(`[[${title}]]`, 0, config.preferredFormat)?.target === title;
+  return isLinkable ? null : 'A link with this name would be read as a file or web address';
 }

@@ -20,6 +20,9 @@ export const PRIORITIES = ['A', 'B', 'C'];
 /** Regular expression source that matches any marker. */
 export const MARKER_SOURCE = MARKERS.join('|');
 
+/** Regular expression source of the optional heading hashes, marker and priority of a block. */
+export const HEAD_SOURCE = `(?:#+ +)?(?:(?=[A-Z]{2})(?:${MARKER_SOURCE}) +)?(?:\\[#.\\] *)?`;
+
 export function isClosedState(taskState) {
   return taskState === 'DONE' || taskState === 'CANCELED';
 }

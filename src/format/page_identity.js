@@ -11,11 +11,12 @@ export {getPageKey} from './page_keys';
 const CONTENTS_PATH = /^pages\/contents\.[^./]+$/;
 const DIRECTIVE_LINE = /\n[ \t]*#\+[^\s:]+:/;
 
+function mayHoldBodyDirective({isPreamble, source}) {
+  return !isPreamble && source.includes('#+') && DIRECTIVE_LINE.test(source);
+}
+
 /** Returns the `#+key: value` lines below line 1 of a block, which count as page properties. */
 function findBodyDirectives(block) {
-  if (block.isPreamble || !DIRECTIVE_LINE.test(block.source)) {
-    return [];
-  }
   const {lines, kinds} = parseLayout(getBlockContent(block), block);
   return lines
     .map(
@@ -31,7 +32,7 @@ export function findTitleProperty({blocks}) {
   const layout = preamble && parseLayout(getBlockFields(preamble).content, preamble);
   const leading = (layout?.properties ?? []).map(property => ({...property, block: preamble}));
   const directives = leading.filter(({form}) => form === 'directive' || form === 'frontMatter');
-  blocks.forEach(block => {
+  blocks.filter(mayHoldBodyDirective).forEach(block => {
     findBodyDirectives(block).forEach(property => directives.push({...property, block}));
   });
 

@@ -10,7 +10,7 @@ function createPageSource(depth) {
   return `\\[\\[${plain}(?:(?:${nested}\\[(?!\\[)|\\](?!\\]))${plain}){0,16}\\]\\]`;
 }
 
-const PAGE_SOURCE = createPageSource(2);
+export const PAGE_SOURCE = createPageSource(2);
 const BLOCK_SOURCE = '\\(\\([^()\\n]+\\)\\)';
 const LABEL_SOURCE = '[^[\\]\\n]*(?:\\[{1,2}[^[\\]\\n]*\\]{1,2}[^[\\]\\n]*){0,16}';
 const URL_SOURCE = '[^()\\n]*(?:\\([^()\\n]*\\)[^()\\n]*){0,16}';

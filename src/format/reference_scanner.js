@@ -1,9 +1,6 @@
 import {matchAt, matchSpanAt} from './reference_grammar';
 import {DRAWER_OPENER, HTML_OPENER, REGION_OPENERS, createRegionFinder} from './regions';
 
-const MAY_HOLD_REFERENCE = /[[({#]/;
-const MAY_HOLD_TAG = /#[^\s#]/;
-
 // The characters at which a span, a literal or an emphasis can start.
 const TRIGGERS = {
   markdown: /[[({#`~$\\<:]/g,
@@ -29,7 +26,10 @@ const SHARED_LITERALS = [
 ];
 const LITERALS = {
   markdown: new RegExp([...SHARED_LITERALS, '``[^\\n]+?``', '`[^`\\n]+`'].join('|'), 'y'),
-  org: new RegExp([...SHARED_LITERALS, '~[^\\s~][^~\\n]*~', '=[^\\s=][^=\\n]*='].join('|'), 'y'),
+  org: new RegExp(
+    [...SHARED_LITERALS, '\\B~[^\\s~][^~\\n]*~', '\\B=[^\\s=][^=\\n]*='].join('|'),
+    'y',
+  ),
 };
 
 function createEmphasisPattern(delimiters) {
@@ -50,7 +50,11 @@ const WORD_CHARACTER = /\w/;
 const LINE_REGION_OPENER = new RegExp(`${REGION_OPENERS.org}|${DRAWER_OPENER}`, 'y');
 const INLINE_REGION_OPENER = new RegExp(`\\$\\$|${HTML_OPENER}`, 'y');
 const LITERAL_BLOCK_OPENER = /^#\+BEGIN_(?:SRC|EXAMPLE|COMMENT|QUERY|EXPORT)$/i;
-const DIRECTIVE = /#\+\S*/y;
+// Directives, and in Org also comments and fixed-width lines.
+const LINE_LITERALS = {
+  markdown: /#\+[^\s:]*(?::[^\n]*)?/y,
+  org: /#\+[^\s:]*(?::[^\n]*)?|[#:] [^\n]*/y,
+};
 
 function isFirstOnLine(text, offset) {
   let index = offset - 1;
@@ -69,7 +73,8 @@ function findLiteralEnd(text, offset, format, findRegionEnd) {
     return Math.max(findRegionEnd(opener, offset + opener.length), offset + opener.length);
   }
   const literal =
-    (startsLine && matchAt(DIRECTIVE, text, offset)) || matchAt(LITERALS[format], text, offset);
+    (startsLine && matchAt(LINE_LITERALS[format], text, offset)) ||
+    matchAt(LITERALS[format], text, offset);
   return literal ? offset + literal[0].length : -1;
 }
 
@@ -77,6 +82,17 @@ function findEmphasisEnd(text, offset, format) {
   const isInsideWord = '_/+'.includes(text[offset]) && WORD_CHARACTER.test(text[offset - 1] ?? '');
   const match = !isInsideWord && matchAt(EMPHASIS[format], text, offset);
   return match ? offset + match[0].length : -1;
+}
+
+/** Returns an offset after which no reference starts, or -1 when `text` can hold none. */
+function findLastCandidate(text) {
+  return Math.max(
+    text.lastIndexOf('#'),
+    text.lastIndexOf('[['),
+    text.lastIndexOf(']('),
+    text.lastIndexOf('(('),
+    text.lastIndexOf('{{'),
+  );
 }
 
 /** Moves a span that was found in a substring to the offsets of the enclosing text. */
@@ -107,16 +123,17 @@ export function findNestedReferences(span, format) {
  */
 export function scanReferences(text, format) {
   const spans = [];
-  if (!MAY_HOLD_REFERENCE.test(text)) {
+  const lastCandidate = findLastCandidate(text);
+  if (lastCandidate === -1) {
     return spans;
   }
   // Emphasis hides only tags, so it is not looked for in text without one.
-  const trigger = (MAY_HOLD_TAG.test(text) ? TRIGGERS_WITH_EMPHASIS : TRIGGERS)[format];
+  const trigger = (text.includes('#') ? TRIGGERS_WITH_EMPHASIS : TRIGGERS)[format];
   const findRegionEnd = createRegionFinder(text);
   let emphasisEnd = -1;
 
   trigger.lastIndex = 0;
-  while (trigger.test(text)) {
+  while (trigger.lastIndex <= lastCandidate && trigger.test(text)) {
     const offset = trigger.lastIndex - 1;
     const isDirective = text[offset + 1] === '+' && isFirstOnLine(text, offset);
     const isHiddenTag = text[offset] === '#' && (isDirective || offset < emphasisEnd);

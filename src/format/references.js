@@ -119,5 +119,7 @@ export function getBlockReferences(block, config, fields = getBlockFields(block)
   if (fields.priority) {
     addPageReference(references, 'page', fields.priority, config);
   }
-  return Array.from(references.values());
+  const referenceList = [];
+  references.forEach(reference => referenceList.push(reference));
+  return referenceList;
 }

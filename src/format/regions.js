@@ -6,12 +6,24 @@ const SHARED_OPENERS = '```|~~~|#\\+(?:BEGIN|begin|Begin)_\\S+|\\$\\$';
 const LATEX_OPENER = '\\\\begin\\{[^{}\\n]+\\}';
 
 export const DRAWER_OPENER = ':[A-Za-z][\\w-]*:(?=[ \\t]*\\r?\\n)';
-export const HTML_OPENER = '<!--|<[A-Za-z][A-Za-z0-9-]*(?:\\s[^<>]*[^<>/]|\\s)?>';
+
+// Other names in angle brackets, such as the `<T>` of a generic type, are text.
+const HTML_ELEMENTS =
+  'a|abbr|aside|audio|b|blockquote|button|center|cite|code|del|details|div|dl|em|figure|font|form|' +
+  'h[1-6]|i|iframe|ins|kbd|li|mark|ol|p|pre|s|script|section|small|span|strong|style|sub|summary|' +
+  'sup|svg|table|td|th|tr|u|ul|video';
+const HTML_START_TAG = `<(?:${HTML_ELEMENTS})(?:\\s[^<>]*[^<>/]|\\s)?>`;
+const HTML_TAG = new RegExp(`${HTML_START_TAG}|</(?:${HTML_ELEMENTS})>`, 'g');
+
+export const HTML_OPENER = `<!--|${HTML_START_TAG}`;
+
+// The lookahead rejects most lines before any alternative is tried.
+const joinOpeners = sources => `(?=[\`~#$\\\\:<])(?:${sources.join('|')})`;
 
 /** Regular expression sources, without capture groups, of the openers that hide block starts. */
 export const REGION_OPENERS = {
-  markdown: [SHARED_OPENERS, LATEX_OPENER, DRAWER_OPENER, HTML_OPENER].join('|'),
-  org: [SHARED_OPENERS, LATEX_OPENER].join('|'),
+  markdown: joinOpeners([SHARED_OPENERS, LATEX_OPENER, DRAWER_OPENER, HTML_OPENER]),
+  org: joinOpeners([SHARED_OPENERS, LATEX_OPENER]),
 };
 
 // Group 1 of a closer is its name, which must equal the name in the opener.
@@ -22,7 +34,6 @@ const CLOSERS = {
   latex: /\\end\{([^{}\n]+)\}/g,
   drawer: /\n[ \t]*():END:/gi,
   comment: /()-->/g,
-  html: /<\/([A-Za-z][A-Za-z0-9-]*)>/g,
 };
 
 function describeOpener(opener) {
@@ -36,9 +47,7 @@ function describeOpener(opener) {
     case ':':
       return {kind: 'drawer', name: ''};
     case '<':
-      return opener === '<!--'
-        ? {kind: 'comment', name: ''}
-        : {kind: 'html', name: /[^<>\s]+/.exec(opener)[0].toLowerCase()};
+      return {kind: opener === '<!--' ? 'comment' : 'html', name: ''};
     default:
       return {kind: 'fence', name: ''};
   }
@@ -59,6 +68,22 @@ function indexClosers(text, pattern) {
   return closersByName;
 }
 
+/** Maps the end of each start tag to the end of the matching end tag. Elements can nest. */
+function indexElements(text) {
+  const elementEnds = new Map();
+  const openTagsByName = {};
+  HTML_TAG.lastIndex = 0;
+  for (let match = HTML_TAG.exec(text); match; match = HTML_TAG.exec(text)) {
+    const openTags = (openTagsByName[/\w+/.exec(match[0])[0]] ??= []);
+    if (match[0][1] === '/') {
+      elementEnds.set(openTags.pop(), HTML_TAG.lastIndex);
+    } else {
+      openTags.push(HTML_TAG.lastIndex);
+    }
+  }
+  return elementEnds;
+}
+
 /**
  * Returns `findRegionEnd(opener, openerEnd)`, which gives the offset in `text` after the region's
  * closer, or -1 for an unclosed region. Each kind of closer is indexed once, on first use, so that
@@ -70,6 +95,10 @@ export function createRegionFinder(text) {
     const {kind, name} = describeOpener(opener);
     if (kind === 'drawer' && opener.toUpperCase() === ':END:') {
       return -1;
+    }
+    if (kind === 'html') {
+      closersByKind.html ??= indexElements(text);
+      return closersByKind.html.get(openerEnd) ?? -1;
     }
     closersByKind[kind] ??= indexClosers(text, CLOSERS[kind]);
     const closers = closersByKind[kind].get(name);

@@ -1,19 +1,27 @@
-import {MARKER_SOURCE} from './markers';
+import {HEAD_SOURCE} from './markers';
 import {REGION_OPENERS} from './regions';
 
 // A block's "indent" is the text that sets its nesting: the whitespace before a Markdown bullet,
 // or the stars of an Org headline. Its "prefix" is everything on line 1 before the content.
 
-const WORD_END = '(?![^ \\t\\r\\n])';
+const WORD_END = '(?=[ \\t\\n]|\\r\\n|$)';
 
 /** Matches a line that starts a block (groups 1, 2) or opens a region (group 3), or both. */
 function createBoundaryPattern(blockStart, regionOpeners) {
-  const opener = `[ \\t]*(?:(?:${MARKER_SOURCE}) +)?(${regionOpeners})`;
+  const opener = `[ \\t]*${HEAD_SOURCE}(${regionOpeners})`;
   return new RegExp(`\\n(?:${blockStart}${WORD_END}(?:${opener})?|[ \\t]*(${regionOpeners}))`, 'g');
 }
 
-const MARKDOWN_PREFIX = /^([ \t]*)(-[ \t]?)?/;
-const ORG_PREFIX = /^(\**) ?/;
+const NO_PREFIX = {prefix: '', indent: '', continuationIndent: '', hasBullet: false};
+
+/** Returns the length of the run of `characters` that starts `text`. */
+function countLeadingCharacters(text, characters) {
+  let length = 0;
+  while (length < text.length && characters.includes(text[length])) {
+    length += 1;
+  }
+  return length;
+}
 
 const MARKDOWN = {
   format: 'markdown',
@@ -24,14 +32,14 @@ const MARKDOWN = {
   formatPrefix: indent => `${indent}- `,
   formatContinuationIndent: indent => `${indent}  `,
   readPrefix(source) {
-    const match = MARKDOWN_PREFIX.exec(source);
-    const hasBullet = match[2] !== undefined;
-    return {
-      prefix: match[0],
-      indent: hasBullet ? match[1] : '',
-      continuationIndent: hasBullet ? `${match[1]}  ` : '',
-      hasBullet,
-    };
+    const indentEnd = countLeadingCharacters(source, ' \t');
+    if (source[indentEnd] !== '-') {
+      return {...NO_PREFIX, prefix: source.slice(0, indentEnd)};
+    }
+    const indent = source.slice(0, indentEnd);
+    const separator = source[indentEnd + 1];
+    const prefix = source.slice(0, indentEnd + (separator === ' ' || separator === '\t' ? 2 : 1));
+    return {prefix, indent, continuationIndent: `${indent}  `, hasBullet: true};
   },
 };
 
@@ -44,12 +52,11 @@ const ORG = {
   formatPrefix: indent => `${indent} `,
   formatContinuationIndent: () => '',
   readPrefix(source) {
-    const match = ORG_PREFIX.exec(source);
-    return {prefix: match[0], indent: match[1], continuationIndent: '', hasBullet: true};
+    const indent = source.slice(0, countLeadingCharacters(source, '*'));
+    const prefix = source[indent.length] === ' ' ? `${indent} ` : indent;
+    return {prefix, indent, continuationIndent: '', hasBullet: true};
   },
 };
-
-const PREAMBLE_PREFIX = {prefix: '', indent: '', continuationIndent: '', hasBullet: false};
 
 /** Returns the operations in which Markdown and Org differ. */
 export function getSyntax(format) {
@@ -58,5 +65,5 @@ export function getSyntax(format) {
 
 /** Returns `{prefix, indent, continuationIndent, hasBullet}` for a block's source. */
 export function readBlockPrefix(block) {
-  return block.isPreamble ? PREAMBLE_PREFIX : getSyntax(block.format).readPrefix(block.source);
+  return block.isPreamble ? NO_PREFIX : getSyntax(block.format).readPrefix(block.source);
 }
