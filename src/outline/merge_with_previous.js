@@ -105,7 +105,9 @@ export function mergeWithPrevious(document, selection, {zoomBlockKey} = {}) {
   const target = blocks[targetIndex];
   if (!target || target.isPreamble) {
     const hasOtherBlocks = index + 1 < blocks.length;
-    return isRemovable(index) && hasOtherBlocks ? deleteBlocks(document, selection) : null;
+    return isRemovable(index) && hasOtherBlocks
+      ? deleteBlocks(document, selectBlock(blocks[index].key))
+      : null;
   }
   if (isRemovable(targetIndex)) {
     return {

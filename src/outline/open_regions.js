@@ -1,6 +1,6 @@
-import {getEditableText, setEditableText} from '../format/block_edits';
 import {parseLayout} from '../format/block_layout';
 import {REGION_OPENERS, createRegionFinder, getRegionCloser} from '../format/regions';
+import {getSyntax, readBlockPrefix} from '../format/syntax';
 
 // An unclosed region is plain text until a closer appears anywhere later in the file. It then
 // "leaks": it absorbs every block up to that closer.
@@ -14,15 +14,13 @@ export function hasRegionDelimiter({source, format}) {
   return DELIMITER_PATTERNS[format].test(source);
 }
 
-function listUnclosedOpeners(text, format) {
-  return parseLayout(`${text}\n`, {format, isPreamble: false}).unclosedOpeners;
-}
-
 /** Whether `offset` in a block's `text` is inside a code fence, formula or similar region. */
 export function isInsideRegion(text, offset, format) {
-  const findRegionEnd = createRegionFinder(text);
-  return listUnclosedOpeners(text.slice(0, offset), format).some(
-    opener => getRegionCloser(opener) !== null || findRegionEnd(opener, offset - 1) !== -1,
+  const context = {format, isPreamble: false};
+  const {lines, unclosedOpeners} = parseLayout(text.slice(0, offset), context);
+  return unclosedOpeners.some(
+    opener =>
+      getRegionCloser(opener) || parseLayout(text, context).kinds[lines.length - 1] === 'region',
   );
 }
 
@@ -31,7 +29,7 @@ function getCloser(opener) {
     return '-->';
   }
   if (opener.startsWith('<')) {
-    return `</${/[\w-]+/.exec(opener)[0]}>`;
+    return `</${/\w+/.exec(opener)[0]}>`;
   }
   if (opener.startsWith(':')) {
     return ':END:';
@@ -39,36 +37,45 @@ function getCloser(opener) {
   return getRegionCloser(opener) ?? opener.replace('begin', 'end');
 }
 
-/** Returns the `{index, opener}` of the first region that a later block closes, or null. */
-function findLeak(blocks) {
-  const findRegionEnd = createRegionFinder(blocks.map(block => block.source).join(''));
-  let blockEnd = 0;
-  for (const [index, block] of blocks.entries()) {
-    blockEnd += block.source.length;
-    const openers = hasRegionDelimiter(block)
-      ? listUnclosedOpeners(getEditableText(block), block.format)
-      : [];
-    const opener = openers.find(
-      candidate =>
-        DELIMITER_PATTERNS[block.format].test(`${candidate}\n`) &&
-        findRegionEnd(candidate, blockEnd - 1) !== -1,
-    );
-    if (opener) {
-      return {index, opener};
+/** Returns `{block, opener, openerEnd}` for the first region that a later block closes, or null. */
+function findLeak(blocks, format) {
+  // The boundary pattern matches from the line feed before a line.
+  const text = `\n${blocks.map(block => block.source).join('')}`;
+  const findRegionEnd = createRegionFinder(text);
+  const pattern = getSyntax(format).boundaryPattern;
+  let blockIndex = 0;
+  let blockStart = 1;
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    while (match.index + 1 >= blockStart + blocks[blockIndex].source.length) {
+      blockStart += blocks[blockIndex].source.length;
+      blockIndex += 1;
     }
+    const block = blocks[blockIndex];
+    const opener = match[3] ?? match[4];
+    const regionEnd = opener ? findRegionEnd(opener, pattern.lastIndex) : -1;
+    if (regionEnd > blockStart + block.source.length) {
+      return {block, opener, openerEnd: pattern.lastIndex - blockStart};
+    }
+    pattern.lastIndex = regionEnd === -1 ? match.index + 1 : regionEnd;
   }
   return null;
 }
 
-/** Returns `blocks` with a closer appended to each block whose region would absorb later blocks. */
+/**
+ * Returns `blocks` with each leaking region closed on the line after its opener, so that the other
+ * lines of that block keep their meaning.
+ */
 export function closeLeakingRegions(blocks, document) {
-  const leak = findLeak(blocks);
+  const leak = findLeak(blocks.filter(hasRegionDelimiter), document.format);
   if (!leak) {
     return blocks;
   }
-  const block = blocks[leak.index];
-  const text = `${getEditableText(block)}\n${getCloser(leak.opener)}`;
-  const closedBlocks = [...blocks];
-  closedBlocks[leak.index] = setEditableText(block, text, document);
+  const {block, opener, openerEnd} = leak;
+  const lineEnd = block.source.indexOf('\n', openerEnd) + 1 || block.source.length;
+  const closerLine =
+    readBlockPrefix(block).continuationIndent + getCloser(opener) + document.lineEnding;
+  const source = block.source.slice(0, lineEnd) + closerLine + block.source.slice(lineEnd);
+  const closedBlocks = blocks.map(other => (other === block ? {...block, source} : other));
   return closeLeakingRegions(closedBlocks, document);
 }

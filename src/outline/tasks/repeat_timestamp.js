@@ -1,10 +1,13 @@
-const REPEATER_PATTERN = /^(\+\+|\.\+|\+)(\d+)([hdwmy])/;
+const REPEATER_PATTERN = /^(\+\+|\.\+|\+)(\d{1,4})([hdwmy])/;
 const HOUR_MILLISECONDS = 3600000;
 const HOURS_BY_UNIT = {h: 1, d: 24, w: 168};
 const MONTHS_BY_UNIT = {m: 1, y: 12};
 
 // Instants here are local wall-clock values encoded as UTC, so daylight saving never shifts them.
-const toInstant = (date, time) => Date.parse(`${date}T${time.padStart(5, '0')}Z`);
+function toInstant(date, time) {
+  const [hours, minutes] = time.split(':').map(Number);
+  return new Date(date).setUTCHours(hours, minutes);
+}
 
 /** Returns the `{kind, count, unit}` of a timestamp's repeater, or null when it does not repeat. */
 export function parseRepeater(timestamp) {
@@ -41,12 +44,20 @@ export function isRepeating(timestamp) {
 export function repeatTimestamp(timestamp, {today, currentTime}) {
   const repeater = parseRepeater(timestamp);
   const isHourly = repeater.unit === 'h';
-  const storedTime = (isHourly && timestamp.time?.split('-')[0]) || '00:00';
-  const instant = getNextInstant(
-    toInstant(timestamp.date, storedTime),
-    toInstant(today, isHourly ? currentTime : '00:00'),
-    repeater,
-  );
-  const [date, time] = new Date(instant).toISOString().split('T');
-  return {...timestamp, date, time: isHourly ? time.slice(0, 5) : timestamp.time};
+  const toRepeaterInstant = (date, time) => toInstant(date, (isHourly && time) || '00:00');
+  const storedInstant = toRepeaterInstant(timestamp.date, timestamp.time);
+  const instant = getNextInstant(storedInstant, toRepeaterInstant(today, currentTime), repeater);
+  const date = new Date(instant).toISOString().slice(0, 10);
+  if (!isHourly) {
+    return {...timestamp, date};
+  }
+  const shiftTime = time =>
+    new Date(toInstant(timestamp.date, time) + instant - storedInstant).toISOString().slice(11, 16);
+  const {time, endTime} = timestamp;
+  return {
+    ...timestamp,
+    date,
+    time: shiftTime(time ?? '00:00'),
+    endTime: endTime && shiftTime(endTime),
+  };
 }

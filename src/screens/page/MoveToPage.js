@@ -45,7 +45,7 @@ export const MoveToPageScreen = observer(function MoveToPageScreen({navigation})
   const [isMoving, setIsMoving] = useState(false);
   const [moveError, setMoveError] = useState(null);
   const terms = useMemo(() => splitSearchTerms(text), [text]);
-  const {data, error} = useIndexQuery(() => graph.suggestions.listPages(text), [text]);
+  const {data, error, reload} = useIndexQuery(() => graph.suggestions.listPages(text), [text]);
   const pages = data?.filter(page => page.path !== source.path);
   const offersToday = terms.length === 0 && graph.journals.days[0]?.path !== source.path;
 
@@ -66,7 +66,7 @@ export const MoveToPageScreen = observer(function MoveToPageScreen({navigation})
 
   function renderPages() {
     if (error) {
-      return <IndexErrorState />;
+      return <IndexErrorState title="Pages could not be listed" onRetry={reload} />;
     }
     if (isMoving || !pages) {
       return <LoadingState />;
