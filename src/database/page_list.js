@@ -34,12 +34,14 @@ export async function listPages(database, {filterText, sort, includesJournals, l
 
 /**
  * Returns rows as in `listPages` for `names`, `[{pageKey, title}]`, in that order. A page without a
- * file has a null `path` and `mtime`.
+ * file has a null `path` and `mtime`; `aliasOf` is the title of a page that has it as an alias.
  */
 export function listNamedPages(database, names) {
   return database.execute(
     `SELECT title, pageKey, path, journalDate, mtime,
-       ${createBacklinkCountSql('listed')} AS backlinkCount
+       ${createBacklinkCountSql('listed')} AS backlinkCount,
+       (SELECT min(pages.title) FROM pageAliases JOIN pages ON pages.id = pageId
+        WHERE aliasKey = listed.pageKey) AS aliasOf
      FROM (
        SELECT pages.id, pages.path, pages.journalDate, pages.mtime, name.key AS listIndex,
          name.value ->> 'pageKey' AS pageKey,

@@ -63,12 +63,15 @@ export const Index = IndexSynchronization.named('Index').extend(self => {
         }
       },
 
-      /** Waits for a settled index, because a rename must find every reference. */
-      async listReferencingPaths(pageKeys) {
+      /** Like `read`, for a caller such as a rename that must not get a partial result. */
+      async readSettled(queryFunction, ...args) {
         await self.waitUntilSettled();
-        return self.read(listReferencingPaths, pageKeys);
+        const result = await self.read(queryFunction, ...args);
+        // The read itself starts a rebuild when it finds the database corrupt.
+        return self.isComplete ? result : self.readSettled(queryFunction, ...args);
       },
 
+      listReferencingPaths: pageKeys => self.readSettled(listReferencingPaths, pageKeys),
       findBlockById: uuid => self.read(findBlockById, uuid),
       listBlockSubtree: indexedBlock => self.read(listBlockSubtree, indexedBlock),
       listJournals: () => self.read(listJournals),

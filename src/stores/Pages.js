@@ -10,6 +10,13 @@ import {createPageText} from '../format/page_text';
 import {getConflictOriginalPath, isPagePath} from '../storage/graph_paths';
 
 const DUPLICATE_TITLE_MESSAGE = 'A page with this name exists';
+const SHORTENED_NAME_LENGTH = 20;
+
+/** A link can hold a title that no file name can; its file is named after the start of the title. */
+function getUsablePagePath(title, config) {
+  const shortenedName = [...title].slice(0, SHORTENED_NAME_LENGTH).join('');
+  return getPagePath(findTitleError(title, config) ? shortenedName : title, config);
+}
 
 /** Finds, creates, deletes and lists the pages of a graph by title. */
 export const Pages = types
@@ -32,9 +39,12 @@ export const Pages = types
     /** Answers as soon as the file is indexed, and answers null only from a settled index. */
     async function findIndexedFile(pageKey) {
       const {index, files} = getParent(self);
-      const {revision, isSettled} = index;
+      if (index.isSettled) {
+        return index.readSettled(findPageFile, pageKey);
+      }
+      const {revision} = index;
       const file = await index.read(findPageFile, pageKey);
-      if (isSettled ? index.isComplete : file && (await files.stat(file.path))) {
+      if (file && (await files.stat(file.path))) {
         return file;
       }
       await index.waitUntilSettled(() => index.revision !== revision);
@@ -62,7 +72,7 @@ export const Pages = types
       const pageKey = getPageKey(title, config);
       const expectedPath = journalDate
         ? await journals.findJournalPath(journalDate)
-        : getPagePath(title, config);
+        : getUsablePagePath(title, config);
 
       index.prioritizeFile(expectedPath);
       let file = await findIndexedFile(pageKey);

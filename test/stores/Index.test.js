@@ -107,6 +107,12 @@ describe('recovery', () => {
     expect(await searchSources(graph, 'clay')).toEqual(['- clay\n']);
   });
 
+  test('a settled read that finds the database corrupt answers from the rebuilt one', async () => {
+    const {graph, services} = await openTestGraph({files: {'pages/a.md': '- #kiln\n'}});
+    services.databases.corruptAll();
+    expect(await graph.index.listReferencingPaths(['kiln'])).toEqual(['pages/a.md']);
+  });
+
   test('rebuilds a database of another schema version', async () => {
     const testGraph = await openTestGraph({files: {'pages/a.md': '- clay\n'}});
     await testGraph.graph.index.read(database =>
@@ -192,6 +198,16 @@ describe('saves', () => {
     await graph.index.search('');
     const batches = services.databases.calls.filter(({method}) => method === 'executeBatch');
     expect(JSON.stringify(batches).match(/note|glaze/g)).toEqual(['glaze', 'glaze']);
+  });
+
+  test('simultaneous saves share one transaction and one revision', async () => {
+    const {graph} = await openTestGraph();
+    const {revision} = graph.index;
+    const document = parseDocument('- clay\n', 'markdown');
+    await Promise.all(
+      times(50, index => graph.index.updateFile(`${index}.md`, document, {mtime: 1, size: 7})),
+    );
+    expect(graph.index).toMatchObject({pageCount: 50, revision: revision + 1});
   });
 
   test('a hidden file stays out of the index when it is saved', async () => {

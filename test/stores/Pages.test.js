@@ -94,6 +94,16 @@ describe('createPage', () => {
     ]);
   });
 
+  test('a title that is too long for a file name resolves to its file again', async () => {
+    const title = '陶器'.repeat(60);
+    const {graph} = await openTestGraph();
+    await graph.pages.createPage(title);
+    expect(await graph.pages.resolvePage(title)).toMatchObject({
+      path: `pages/${title.slice(0, 20)}.md`,
+      hasFile: true,
+    });
+  });
+
   test('two simultaneous calls write one file', async () => {
     const {graph} = await openTestGraph();
     const pages = await Promise.all(['Kiln', 'kiln'].map(graph.pages.createPage));

@@ -30,6 +30,13 @@ function PageTitle({title, config}) {
   );
 }
 
+function describeMissingFile({aliasOf}, index) {
+  if (aliasOf) {
+    return `Another name for ${aliasOf}`;
+  }
+  return index.isComplete ? 'No notes yet' : 'Indexing…';
+}
+
 /** A row of the Pages list, for a `page` from `listPages`. The actions are `usePageActions`'s. */
 export const PageRow = observer(function PageRow({
   page,
@@ -39,10 +46,10 @@ export const PageRow = observer(function PageRow({
   onToggleFavorite,
 }) {
   const styles = useStyles();
-  const {config, pages} = useGraph();
+  const {config, index, pages} = useGraph();
   const {openPath, openTag} = useOpenTargets();
   const {title, path, journalDate, backlinkCount} = page;
-  const status = path ? formatEditedLabel(page.mtime, now) : 'No notes yet';
+  const status = path ? formatEditedLabel(page.mtime, now) : describeMissingFile(page, index);
   const menuActions = [
     {
       title: pages.isFavorite(title) ? 'Remove from favorites' : 'Add to favorites',
@@ -55,9 +62,8 @@ export const PageRow = observer(function PageRow({
     ? {icon: 'delete', label: 'Delete', isDestructive: true, onPress: () => onDelete(page)}
     : {icon: 'star', label: 'Remove', onPress: () => onToggleFavorite(page)};
 
-  // The key closes a swiped row when the list recycles it for another page.
   return (
-    <SwipeRow key={page.pageKey} action={swipeAction}>
+    <SwipeRow itemKey={page.pageKey} action={swipeAction}>
       <Touchable
         aria-label={`${title}, ${status}, ${formatCount(backlinkCount, 'backlink')}`}
         feedback="highlight"

@@ -1,11 +1,12 @@
 import {observer} from 'mobx-react-lite';
 import {listSearchablePropertyLines} from '../../database/searchable_text';
 import {getBlockFields} from '../../format/block_fields';
-import {getBlockLabel} from '../../format/markup/summary';
+import {getBlockLabel, parseSummary} from '../../format/markup/summary';
 import {normalizeSearchText} from '../../utils/search_text';
 import {useGraph} from '../app_context';
 import {Text} from '../common/text';
 import {BlockSummary} from '../content/block_summary';
+import {InlineNodes} from '../content/inline_nodes';
 import {useOpenTargets} from '../hooks/use_open_targets';
 import {MatchedText} from './matched_text';
 import {ResultRow} from './result_row';
@@ -16,12 +17,11 @@ function formatBreadcrumb({pageTitle, ancestors}) {
   return [pageTitle, ...ancestors.map(block => getBlockLabel(block, MAX_CRUMB_LENGTH))].join(' › ');
 }
 
-/** Returns the properties that explain the match, as one line without link brackets. */
+/** Returns the properties that explain the match, as one line. */
 function formatMatchingProperties(fields, terms, config) {
   return listSearchablePropertyLines(fields, config)
     .filter(line => terms.some(term => normalizeSearchText(line).includes(term)))
-    .join(' · ')
-    .replace(/\[\[|\]\]/g, '');
+    .join(' · ');
 }
 
 /** A block from `searchGraph`: the text around the match, and where the block is. */
@@ -42,7 +42,11 @@ export const BlockResult = observer(function BlockResult({block, terms, onOpen})
       {hasText && <BlockSummary block={block} numberOfLines={3} highlightTerms={terms} />}
       {propertyText !== '' && (
         <Text variant={hasText ? 'metadata' : 'body'} numberOfLines={2}>
-          <MatchedText text={propertyText} terms={terms} />
+          <InlineNodes
+            nodes={parseSummary(propertyText, block.format, terms)}
+            isInteractive={false}
+            highlightTerms={terms}
+          />
         </Text>
       )}
       <Text variant="metadata" color="secondaryText" numberOfLines={1}>

@@ -17,7 +17,7 @@ export const RecentSearches = observer(function RecentSearches({onSelect}) {
       <EmptyState
         icon="search"
         title="Search your notes"
-        message="Find pages and blocks by any part of a word. Put a phrase in quotes to match it exactly."
+        message="Find pages and blocks by any part of a word, or by a “phrase in quotes”."
       />
     );
   }

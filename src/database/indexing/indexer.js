@@ -28,6 +28,7 @@ export class Indexer {
   #enqueueWrite = pLimit(1);
   #limitReads = pLimit(MAX_CONCURRENT_READS);
   #lastUpdate = Promise.resolve();
+  #pendingChangeByPath = new Map();
   #updatedPaths = new Set();
   #urgentStemKeys = new Set();
   #isClosed = false;
@@ -42,16 +43,21 @@ export class Indexer {
 
   /** Runs `queryFunction(database)` once the updates requested so far are written. */
   async read(queryFunction) {
-    await this.#lastUpdate;
+    await this.#lastUpdate.catch(noop);
     return queryFunction(await this.#databasePromise);
   }
 
-  /** Writes one change that the app itself made to a file, ahead of any further batch. */
+  /**
+   * Writes a change that the app itself made to a file, ahead of any further batch. Changes that
+   * arrive while the queue is busy share one transaction, and get the same promise.
+   */
   update(change) {
+    if (this.#pendingChangeByPath.size === 0) {
+      this.#lastUpdate = this.#enqueueWrite(() => this.#writePendingChanges());
+    }
+    this.#pendingChangeByPath.set(change.path, change);
     this.#updatedPaths.add(change.path);
-    const update = this.#enqueueWrite(() => this.#write([change]));
-    this.#lastUpdate = update.catch(noop);
-    return update;
+    return this.#lastUpdate;
   }
 
   /** Moves the files that are named like `path` to the front of the synchronization. */
@@ -113,6 +119,12 @@ export class Indexer {
       throw new Error('The index is closed');
     }
     return this.#limitReads.map(entries, entry => this.#readChange(entry));
+  }
+
+  #writePendingChanges() {
+    const changes = [...this.#pendingChangeByPath.values()];
+    this.#pendingChangeByPath.clear();
+    return this.#write(changes);
   }
 
   async #write(changes) {

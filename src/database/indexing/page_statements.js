@@ -1,9 +1,10 @@
+import chunk from 'lodash/chunk';
 import {JSON_LIST} from '../sql';
 import {diffBlocks} from './block_placements';
 import {addBlockRows, addPageRows, createIndexRows} from './index_rows';
 import {
   createDeleteStatements,
-  createMoveStatements,
+  createMoveStatement,
   createRowStatements,
   createUpsertStatements,
 } from './row_statements';
@@ -21,30 +22,27 @@ const PAGE_COLUMNS = [
 const BLOCKS_PER_STEP = 100;
 const BLOCKS_PER_STATEMENT = 1000;
 
-/** Returns a Map from each of `pageIds` to the JSON of its blocks, which is parsed when needed. */
-async function selectStoredBlocks(database, pageIds) {
+/** Returns a Map from each of `pageIds` to its stored placements with `source`, in file order. */
+async function selectStoredBlocks(database, pageIds, yieldIfDue) {
+  const blocksByPageId = new Map(pageIds.map(pageId => [pageId, []]));
   if (pageIds.length === 0) {
-    return new Map();
+    return blocksByPageId;
   }
-  const rows = await database.execute(
-    `SELECT pageId, json_group_array(
-       json_array(id, position, subtreeEnd, parentId, depth, source) ORDER BY position
-     ) AS json
-     FROM blocks WHERE pageId IN ${JSON_LIST} GROUP BY pageId`,
+  // JSON crosses from SQLite faster than rows do, and chunks of it parse within a time slice.
+  const chunks = await database.execute(
+    `SELECT pageId, json_group_array(json_object(
+       'id', id, 'position', position, 'subtreeEnd', subtreeEnd, 'parentId', parentId,
+       'depth', depth, 'source', source
+     ) ORDER BY position) AS json
+     FROM blocks WHERE pageId IN ${JSON_LIST}
+     GROUP BY pageId, position / ${BLOCKS_PER_STATEMENT} ORDER BY pageId, min(position)`,
     [JSON.stringify(pageIds)],
   );
-  return new Map(rows.map(row => [row.pageId, row.json]));
-}
-
-function parseStoredBlocks(json = '[]') {
-  return JSON.parse(json).map(row => ({
-    id: row[0],
-    position: row[1],
-    subtreeEnd: row[2],
-    parentId: row[3],
-    depth: row[4],
-    source: row[5],
-  }));
+  for (const {pageId, json} of chunks) {
+    blocksByPageId.get(pageId).push(...JSON.parse(json));
+    await yieldIfDue();
+  }
+  return blocksByPageId;
 }
 
 async function selectLastIds(database) {
@@ -68,9 +66,9 @@ function createPage({path, mtime, identity, document}, id) {
  */
 export async function createPageStatements(database, records, {config, yieldIfDue}) {
   const storedPageIds = records.map(record => record.pageId).filter(Boolean);
-  const [lastIds, storedJsonByPageId] = await Promise.all([
+  const [lastIds, storedBlocksByPageId] = await Promise.all([
     selectLastIds(database),
-    selectStoredBlocks(database, storedPageIds),
+    selectStoredBlocks(database, storedPageIds, yieldIfDue),
   ]);
   const pages = records.map(record => createPage(record, record.pageId ?? ++lastIds.page));
 
@@ -83,12 +81,14 @@ export async function createPageStatements(database, records, {config, yieldIfDu
   let rows = createIndexRows();
 
   for (const page of pages) {
-    const storedBlocks = parseStoredBlocks(storedJsonByPageId.get(page.id));
-    await yieldIfDue();
+    const storedBlocks = storedBlocksByPageId.get(page.id) ?? [];
     const {added, moved, deletedIds} = diffBlocks(storedBlocks, page.blocks, () => ++lastIds.block);
     await yieldIfDue();
     deletions.push(...createDeleteStatements('blocks', 'id', deletedIds));
-    insertions.push(...createMoveStatements(moved));
+    for (const placements of chunk(moved, BLOCKS_PER_STATEMENT)) {
+      insertions.push(createMoveStatement(placements));
+      await yieldIfDue();
+    }
     addPageRows(rows, page, config);
     for (const placement of added) {
       addBlockRows(rows, page.blocks[placement.position], placement, page.id, config);

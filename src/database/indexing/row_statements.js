@@ -46,11 +46,8 @@ export function createDeleteStatements(table, column, values) {
   return [[`DELETE FROM ${table} WHERE ${column} IN ${JSON_LIST}`, [JSON.stringify(values)]]];
 }
 
-/** Returns the statements that move stored blocks to `placements`. */
-export function createMoveStatements(placements) {
-  if (placements.length === 0) {
-    return [];
-  }
+/** Returns the statement that moves stored blocks to `placements`. */
+export function createMoveStatement(placements) {
   const rows = placements.map(({id, position, subtreeEnd, parentId, depth}) => [
     id,
     position,
@@ -61,5 +58,5 @@ export function createMoveStatements(placements) {
   const sql = `UPDATE blocks
     SET position = value ->> 1, subtreeEnd = value ->> 2, parentId = value ->> 3, depth = value ->> 4
     FROM jsonb_each(?) WHERE blocks.id = value ->> 0`;
-  return [[sql, [JSON.stringify(rows)]]];
+  return [sql, [JSON.stringify(rows)]];
 }

@@ -8,6 +8,16 @@ import {
 import {createPageStatements} from './page_statements';
 import {createDeleteStatements, createUpsertStatements} from './row_statements';
 
+async function createFileRecords(changes, config) {
+  const yieldIfDue = createTimeSlicer();
+  const records = [];
+  for (const change of changes.filter(({isRemoved}) => !isRemoved)) {
+    records.push(createFileRecord(change, config));
+    await yieldIfDue();
+  }
+  return records;
+}
+
 /**
  * Applies `changes` in one transaction. A change is `{path, mtime, size, document}`,
  * `{path, mtime, size, problem}` or `{path, isRemoved: true}`.
@@ -17,9 +27,7 @@ import {createDeleteStatements, createUpsertStatements} from './row_statements';
  */
 export async function writeChanges(database, changes, config) {
   const paths = changes.map(change => change.path);
-  const changedRecords = changes
-    .filter(change => !change.isRemoved)
-    .map(change => createFileRecord(change, config));
+  const changedRecords = await createFileRecords(changes, config);
   const storedRecords = await selectRelatedFiles(database, paths, changedRecords);
   const storedRecordByPath = new Map(storedRecords.map(record => [record.path, record]));
 

@@ -1,6 +1,5 @@
-import isEqual from 'lodash/isEqual';
 import {reaction} from 'mobx';
-import {getEnv, getParent, types} from 'mobx-state-tree';
+import {getEnv, getParent} from 'mobx-state-tree';
 import pLimit from 'p-limit';
 import {readIndexSummary} from '../../database/index_summary';
 import {Indexer} from '../../database/indexing/indexer';
@@ -11,53 +10,19 @@ import {
 } from '../../database/indexing/open_database';
 import {isPagePath} from '../../storage/graph_paths';
 import {createPageEntry} from '../../storage/graph_scanner';
+import {IndexState} from './IndexState';
 
 // Today's journal is read and drawn before the first scan competes with it.
 const START_DELAY_MILLISECONDS = 300;
 const BUILD_REVISION_MILLISECONDS = 1000;
 const MAX_AUTOMATIC_REBUILD_COUNT = 3;
 
-const IndexState = types
-  .model('IndexState')
-  .volatile(() => ({
-    /** Grows whenever a query could give another result. */
-    revision: 0,
-    /** Whether every file that the latest scan found is indexed. */
-    isComplete: false,
-    isSynchronizing: false,
-    progress: null,
-    /** Why the latest synchronization or update failed, until a synchronization succeeds. */
-    error: null,
-    pageCount: 0,
-    blockCount: 0,
-    fileProblems: [],
-    unreadableDirectories: [],
-  }))
-  .views(self => ({
-    /** `{path, code}`, with `otherPath` for 'duplicateTitle' and `originalPath` for 'conflictCopy'. */
-    get problems() {
-      const directoryProblems = self.unreadableDirectories.map(path => ({
-        path,
-        code: 'unreadable',
-      }));
-      return [...directoryProblems, ...self.fileProblems];
-    },
-  }))
-  .actions(self => ({
-    setState(state) {
-      Object.entries(state)
-        .filter(([name, value]) => !isEqual(self[name], value))
-        .forEach(([name, value]) => {
-          self[name] = value;
-        });
-    },
-  }));
-
 /** The lifecycle of a graph's index: opening, synchronizing, rebuilding and closing it. */
 export const IndexSynchronization = IndexState.named('IndexSynchronization').actions(self => {
   const runExclusively = pLimit(1);
   let indexer = null;
   let queuedSynchronization = null;
+  let latestUpdate = null;
   let startTimer = null;
   let stopWatchingConfig = null;
   let automaticRebuildCount = 0;
@@ -129,7 +94,8 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
     );
     setStateIfOpen({unreadableDirectories});
     if (changedCount > 0 || !self.isComplete) {
-      await publishChanges(usedIndexer, {isComplete: true, progress: null});
+      // An update that failed meanwhile has left its file out.
+      await publishChanges(usedIndexer, {isComplete: self.error === null, progress: null});
     }
   }
 
@@ -150,9 +116,12 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
   }
 
   function update(change) {
-    return runOperation(async usedIndexer => {
-      await usedIndexer.update(change);
-      await publishChanges(usedIndexer);
+    return runOperation(usedIndexer => {
+      const write = usedIndexer.update(change);
+      if (write !== latestUpdate?.write) {
+        latestUpdate = {write, publication: write.then(() => publishChanges(usedIndexer))};
+      }
+      return latestUpdate.publication;
     }).catch(reportFailure);
   }
 
