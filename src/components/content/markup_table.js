@@ -16,7 +16,8 @@ function estimateColumnWidths(rows) {
   const widths = [];
   for (const row of rows) {
     row.children.forEach((cell, index) => {
-      const width = getInlineText(cell.children).length * CHARACTER_WIDTH + 2 * CELL_PADDING;
+      // One spare character keeps a short word of wide letters on one line.
+      const width = (getInlineText(cell.children).length + 1) * CHARACTER_WIDTH + 2 * CELL_PADDING;
       widths[index] = clamp(width, widths[index] ?? MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH);
     });
   }

@@ -20,5 +20,5 @@ export function TextAction({label, accessibilityLabel = label, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  target: {alignSelf: 'flex-start', paddingVertical: 4},
+  target: {alignSelf: 'flex-start', paddingVertical: 6},
 });

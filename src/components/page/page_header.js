@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react-lite';
 import {listVisibleProperties} from '../../format/markup/property_values';
 import {getBlockLabel} from '../../format/markup/summary';
-import {listNamespaceParents} from '../../format/page_identity';
+import {getNamespaceParents} from '../../format/namespaces';
 import {createLocator} from '../../outline/locator';
 import {findBlockIndex, getAncestors} from '../../outline/tree';
 import {MARGIN} from '../../theme/tokens';
@@ -21,7 +21,7 @@ export const PageHeader = observer(function PageHeader({title, openDocument, onE
   const {openTag} = useOpenTargets();
   const {format, blocks} = openDocument.document;
   const properties = blocks[0]?.isPreamble ? listVisibleProperties(blocks[0], config) : [];
-  const crumbs = listNamespaceParents(title, config).map(parentTitle => ({
+  const crumbs = getNamespaceParents(title, config).map(parentTitle => ({
     label: parentTitle.split('/').pop(),
     onPress: () => openTag(parentTitle),
   }));

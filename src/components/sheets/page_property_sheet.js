@@ -72,7 +72,6 @@ export const PagePropertySheet = observer(function PagePropertySheet({
         value={keyText}
         onChangeText={setKeyText}
         error={hasSubmitted ? keyError : null}
-        autoFocus={!property}
         autoCapitalize="none"
         autoCorrect={false}
       />
@@ -86,7 +85,6 @@ export const PagePropertySheet = observer(function PagePropertySheet({
         value={value}
         onChangeText={setValue}
         hint={isList ? 'Separate pages with commas' : null}
-        autoFocus={Boolean(property)}
         autoCapitalize="none"
         returnKeyType="done"
         onSubmitEditing={save}
