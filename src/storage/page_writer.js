@@ -38,11 +38,14 @@ export async function compareAndWritePage(files, path, {expectedText, text}) {
   if (text !== null && isTooLarge(text)) {
     throw new FileError('tooLarge', path);
   }
-  if (expectedText === null && (await files.stat(''))) {
-    // This precedes the comparison so that no other call separates the comparison from the write.
+  let file = await readWritablePage(files, path);
+  if (file.text === null && expectedText === null && text !== null) {
     await createParentDirectory(files, path);
+    // The last call before the write must be the one that sees the file.
+    if (await files.stat(path)) {
+      file = await readWritablePage(files, path);
+    }
   }
-  const file = await readWritablePage(files, path);
   if (file.text === text || file.text !== expectedText) {
     return {isWritten: file.text === text, file};
   }

@@ -146,6 +146,7 @@ export const Documents = types.model('Documents').extend(self => {
       withDocument,
       applyEdit,
       editBlock,
+      undoStep,
       undo,
       redo,
       flushAll: () => runOnAllDocuments(openDocument => openDocument.flush()),

@@ -53,6 +53,22 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
       }
     }
 
+    /** Saves the destinations first, and again if more blocks move before this file's turn. */
+    async function saveAfterDestinations() {
+      const {destinations} = self;
+      await Promise.all(destinations.map(destination => destination.flush()));
+      const hasRun = await enqueue(async () => {
+        if (self.destinations !== destinations) {
+          return false;
+        }
+        await self.writeFile();
+        return true;
+      });
+      if (!hasRun) {
+        await saveAfterDestinations();
+      }
+    }
+
     async function resolveConflict(getText) {
       await enqueue(() => self.endConflict(getText));
       await self.flush();
@@ -75,10 +91,7 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
       async flush() {
         scheduleSave.cancel();
         scheduleRetry.cancel();
-        if (self.destinations.length > 0) {
-          await Promise.all(self.destinations.map(destination => destination.flush()));
-        }
-        await enqueue(self.writeFile);
+        await saveAfterDestinations();
         if (self.saveError && !isClosed) {
           scheduleRetry();
         }

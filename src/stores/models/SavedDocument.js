@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {flow, getEnv} from 'mobx-state-tree';
 
 import {parseDocument} from '../../format/document';
@@ -12,10 +13,10 @@ import {createEditRun} from './edit_run';
  * Reconciles a document's content with its file. `baseFile` is the `{text, mtime, size}` last read
  * or written; a null text stands for no file. Every action here must run in the file's queue.
  *
- * | File text is base text | Unsaved edits | Result           |
- * | yes                    | yes           | write            |
- * | no                     | no            | reload           |
- * | no                     | yes           | conflict, no write |
+ *   file changed   unsaved edits   result
+ *   no             yes             write
+ *   yes            no              reload
+ *   yes            yes             conflict; nothing is written
  */
 export const SavedDocument = DocumentContent.named('SavedDocument')
   .volatile(() => ({
@@ -114,23 +115,17 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
       }
     });
 
-    /** Stores an edit that was not written for the next start, or removes the stored one. */
-    async function updateUnsavedRecord(isUnwritten) {
-      try {
-        if (isUnwritten) {
-          hasUnsavedRecord = true;
-          await writeUnsavedEdit(privateFiles, {
-            path,
-            baseText: self.baseFile.text,
-            text: self.getPendingText(),
-            destinationPaths: self.destinations.map(destination => destination.path),
-          });
-        } else if (hasUnsavedRecord) {
-          await deleteUnsavedEdit(privateFiles, path);
-          hasUnsavedRecord = false;
-        }
-      } catch {
-        // The edit is still in memory with its error shown, and the next save repeats this.
+    async function storeUnsavedRecord(text) {
+      hasUnsavedRecord = true;
+      const destinationPaths = self.destinations.map(destination => destination.path);
+      const unsavedEdit = {path, baseText: self.baseFile.text, text, destinationPaths};
+      await writeUnsavedEdit(privateFiles, unsavedEdit);
+    }
+
+    async function removeUnsavedRecord() {
+      if (hasUnsavedRecord) {
+        await deleteUnsavedEdit(privateFiles, path);
+        hasUnsavedRecord = false;
       }
     }
 
@@ -152,35 +147,34 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
           self.removedText = null;
         } else if (hadFile && self.removedText !== null) {
           // The page offers the text from memory too, so a failure here loses nothing yet.
-          yield history
-            .saveVersion({path, text: self.removedText, reason: 'deleted'})
-            .catch(() => {});
+          yield history.saveVersion({path, text: self.removedText, reason: 'deleted'}).catch(noop);
         }
       }),
 
       /** Writes the pending revision unless a conflict or a destination holds it back. */
       writeFile: flow(function* () {
         const {editCount} = self;
-        if (self.hasUnsavedEdits) {
-          const revision = self.getPendingRevision();
-          const text = printRevision(revision);
-          if (text === self.baseFile.text && !self.conflict) {
-            markSaved(self.baseFile, editCount);
-          } else {
-            if (self.conflict) {
-              reconcile(yield readPageText(files, path));
-            }
-            if (self.hasUnsavedEdits && !self.conflict && self.destinations.length === 0) {
-              try {
-                yield write(revision, text, editCount);
-              } catch (error) {
-                self.saveError = error;
-              }
-            }
-            yield editRun.storeEditedText(text);
+        const revision = self.getPendingRevision();
+        const text = self.hasUnsavedEdits ? printRevision(revision) : self.baseFile.text;
+        const isChanged = text !== self.baseFile.text;
+        if (self.conflict) {
+          reconcile(yield readPageText(files, path));
+        } else if (!isChanged) {
+          markSaved(self.baseFile, editCount);
+        }
+        if (self.savedEditCount < editCount && !self.conflict && self.destinations.length === 0) {
+          try {
+            yield write(revision, text, editCount);
+          } catch (error) {
+            self.saveError = error;
           }
         }
-        yield updateUnsavedRecord(self.savedEditCount < editCount);
+        const isSaved = self.savedEditCount >= editCount;
+        // After a failure here the edit is still in memory, and the next save repeats this.
+        yield (isSaved ? removeUnsavedRecord() : storeUnsavedRecord(text)).catch(noop);
+        if (isChanged) {
+          yield editRun.storeEditedText(text);
+        }
       }),
 
       /** Ends the conflict with `getText({base, mine, theirs})`, once history holds both sides. */
