@@ -1,12 +1,15 @@
-import {getEditableText} from '../format/block_edits';
+import {getEditableText, setBlockProperty} from '../format/block_edits';
+import {getBlockFields} from '../format/block_fields';
 import {scanReferences} from '../format/references';
 import {appendBlock, insertBlock} from '../outline/append_block';
+import {replaceBlock} from '../outline/edit_document';
 import {findInsertionPoint} from '../outline/insert_subtrees';
 import {selectBlock} from '../outline/selection';
 import {setBlockText} from '../outline/set_block_text';
 import {findBlockIndex} from '../outline/tree';
 import {printQueryMacro} from './print_query';
 import {straightenQuotes} from './tokenize_query';
+import {readViewOptions} from './view_options';
 
 const MACRO_DELIMITERS = /^\{\{\s*query|\}\}$/gi;
 
@@ -15,12 +18,18 @@ function createMacroText(queryText) {
   return printQueryMacro(straightenQuotes(queryText.trim().replace(/\s*\n\s*/g, ' ')));
 }
 
-/**
- * Adds a query to `document`: into `block` when that is blank, as its next sibling otherwise, and
- * at the end of the page when `block` is null.
- */
-export function insertQuery(document, block, queryText) {
-  const text = createMacroText(queryText);
+/** Sets `query-table` on the selected block of a command's result, unless it already agrees. */
+function setTableView({document, selection}, isTable) {
+  const index = findBlockIndex(document, selection.blockKeys[0]);
+  const block = document.blocks[index];
+  if (readViewOptions(getBlockFields(block).properties).isTable === isTable) {
+    return {document, selection};
+  }
+  const newBlock = setBlockProperty(block, 'query-table', isTable ? 'true' : null, document);
+  return {document: replaceBlock(document, index, newBlock), selection};
+}
+
+function insertText(document, block, text) {
   if (!block) {
     return appendBlock(document, null, {text});
   }
@@ -31,8 +40,16 @@ export function insertQuery(document, block, queryText) {
   return insertBlock(document, point, text);
 }
 
+/**
+ * Adds a query to `document`: into `block` when that is blank, as its next sibling otherwise, and
+ * at the end of the page when `block` is null.
+ */
+export function insertQuery(document, block, {queryText, isTable = false}) {
+  return setTableView(insertText(document, block, createMacroText(queryText)), isTable);
+}
+
 /** Command that replaces the selected block's query `previousText`, and no other text. */
-export function replaceQuery(document, selection, {previousText, queryText}) {
+export function replaceQuery(document, selection, {previousText, queryText, isTable}) {
   const block = document.blocks[findBlockIndex(document, selection.blockKeys[0])];
   const text = getEditableText(block);
   const macro = scanReferences(text, block.format).find(
@@ -44,6 +61,8 @@ export function replaceQuery(document, selection, {previousText, queryText}) {
   if (!macro) {
     return null;
   }
-  const newText = text.slice(0, macro.start) + createMacroText(queryText) + text.slice(macro.end);
-  return setBlockText(document, selection, {text: newText});
+  const macroText =
+    queryText === previousText ? text.slice(macro.start, macro.end) : createMacroText(queryText);
+  const newText = text.slice(0, macro.start) + macroText + text.slice(macro.end);
+  return setTableView(setBlockText(document, selection, {text: newText}), isTable);
 }

@@ -64,8 +64,11 @@ export const Queries = types.model('Queries').actions(self => {
       );
     },
 
-    /** Adds a query at `locator`, or else at the end of its page. Resolves with whether it did. */
-    insertQuery(locator, queryText) {
+    /**
+     * Adds `query`, `{queryText, isTable}`, at `locator`, or else at the end of its page. Resolves
+     * with whether it did.
+     */
+    insertQuery(locator, query) {
       const {documents} = getParent(self);
       return documents.withDocument(locator.path, openDocument => {
         if (openDocument.state !== 'ready') {
@@ -74,16 +77,16 @@ export const Queries = types.model('Queries').actions(self => {
         openDocument.commitDraft();
         const {document} = openDocument;
         const block = locator.source === undefined ? null : findLocatedBlock(document, locator);
-        const result = insertQuery(document, block, queryText);
+        const result = insertQuery(document, block, query);
         documents.applyEdit([{openDocument, document: result.document}]);
         return true;
       });
     },
 
-    /** Replaces `previousText` in the block at `locator`. Resolves with whether it was found. */
-    async replaceQuery(locator, previousText, queryText) {
+    /** Applies `{previousText, queryText, isTable}`. Resolves with whether the query was found. */
+    async replaceQuery(locator, change) {
       const {documents} = getParent(self);
-      return Boolean(await documents.editBlock(locator, replaceQuery, {previousText, queryText}));
+      return Boolean(await documents.editBlock(locator, replaceQuery, change));
     },
   };
 });

@@ -161,13 +161,21 @@ describe('insertQuery', () => {
   ])('inserts %s', async (name, fileName, text, source, expectedText) => {
     const path = `pages/${fileName}`;
     const {queries, readFile} = await openQueries({[path]: text});
-    await queries.insertQuery({path, position: 0, source}, '#x');
+    await queries.insertQuery({path, position: 0, source}, {queryText: '#x'});
     expect(readFile(path)).toBe(expectedText);
+  });
+
+  test('marks a table in the drawer of an Org block', async () => {
+    const {queries, readFile} = await openQueries({'pages/a.org': '* a\n'});
+    await queries.insertQuery({path: 'pages/a.org'}, {queryText: '#x', isTable: true});
+    expect(readFile('pages/a.org')).toBe(
+      '* a\n* {{query #x}}\n:PROPERTIES:\n:query-table: true\n:END:\n',
+    );
   });
 
   test('writes typed text as one line with straight quotes', async () => {
     const {queries, readFile} = await openQueries({'pages/a.md': '- a\n'});
-    await queries.insertQuery({path: 'pages/a.md'}, '(and “kiln”\n  #x) ');
+    await queries.insertQuery({path: 'pages/a.md'}, {queryText: '(and “kiln”\n  #x) '});
     expect(readFile('pages/a.md')).toBe('- a\n- {{query (and "kiln" #x)}}\n');
   });
 });
@@ -178,13 +186,21 @@ describe('replaceQuery', () => {
 
   test('changes only the edited macro', async () => {
     const {queries, readFile} = await openQueries({'pages/a.md': source});
-    await queries.replaceQuery(locator, '#b', '#c');
+    await queries.replaceQuery(locator, {previousText: '#b', queryText: '#c', isTable: true});
     expect(readFile('pages/a.md')).toBe(source.replace('{{query  #b }}', '{{query #c}}'));
+  });
+
+  test('changes only the property when the view changes', async () => {
+    const {queries, readFile} = await openQueries({'pages/a.md': source});
+    await queries.replaceQuery(locator, {previousText: '#b', queryText: '#b', isTable: false});
+    expect(readFile('pages/a.md')).toBe(source.replace('  query-table:: true\r\n', ''));
   });
 
   test('reports a query that is no longer in the block', async () => {
     const {queries} = await openQueries({'pages/a.md': source});
-    expect(await queries.replaceQuery(locator, '#gone', '#c')).toBe(false);
+    expect(
+      await queries.replaceQuery(locator, {previousText: '#gone', queryText: '#c', isTable: true}),
+    ).toBe(false);
   });
 });
 

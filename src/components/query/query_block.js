@@ -72,7 +72,11 @@ export const QueryBlock = observer(function QueryBlock({queryText, block, getLoc
 
   function openBuilder() {
     const {path, position, source} = getLocator();
-    navigation.navigate('QueryBuilder', {locator: {path, position, source}, queryText});
+    navigation.navigate('QueryBuilder', {
+      locator: {path, position, source},
+      queryText,
+      isTable: viewOptions.isTable,
+    });
   }
 
   return (

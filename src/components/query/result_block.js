@@ -8,8 +8,8 @@ import {BlockSummary} from '../content/block_summary';
 import {FirstLine} from '../content/first_line';
 import {TaskCheckbox} from '../tasks/task_checkbox';
 
-const INDENT_WIDTH = 16;
-const MAX_INDENT_LEVEL = 3;
+const INDENT_WIDTH = 24;
+const MAX_INDENT_LEVEL = 2;
 export const RESULT_PADDING = 10;
 
 /**

@@ -13,7 +13,7 @@ import {getResultProperties} from './table_columns';
 
 const HEADER_HIT_SLOP = {top: 6, bottom: 6};
 const MAX_FITTED_COLUMN_COUNT = 2;
-const SCROLLED_COLUMN_WIDTHS = {main: 190, other: 116};
+const SCROLLED_COLUMN_WIDTHS = {main: 164, other: 96};
 const FITTED_COLUMN_FLEX = {main: 5, other: 2};
 
 /** Reports whether a table with `columnKeys` needs to scroll sideways. */

@@ -20,13 +20,14 @@ const SAVE_PROBLEM = {
 
 /** Builds a query to insert at `locator`, or edits the existing `queryText` of that block. */
 export function QueryBuilderScreen({navigation, route}) {
-  const {locator, queryText: previousText} = route.params;
+  const {locator, queryText: previousText, isTable: wasTable = false} = route.params;
   const {queries} = useGraph();
   const draft = useQueryDraft(previousText ?? '');
+  const [isTable, setIsTable] = useState(wasTable);
   const [saveState, setSaveState] = useState('idle');
   const isNew = previousText === undefined;
   const isBlank = draft.text.trim() === '';
-  const isChanged = draft.text !== (previousText ?? '');
+  const isChanged = draft.text !== (previousText ?? '') || isTable !== wasTable;
   const textError = queries.findTextError(draft.text);
 
   async function saveQuery() {
@@ -36,8 +37,8 @@ export function QueryBuilderScreen({navigation, route}) {
     }
     setSaveState('saving');
     const isSaved = await (isNew
-      ? queries.insertQuery(locator, draft.text)
-      : queries.replaceQuery(locator, previousText, draft.text));
+      ? queries.insertQuery(locator, {queryText: draft.text, isTable})
+      : queries.replaceQuery(locator, {previousText, queryText: draft.text, isTable}));
     setSaveState(isSaved ? 'saved' : 'failed');
   }
 
@@ -82,7 +83,12 @@ export function QueryBuilderScreen({navigation, route}) {
         </Text>
       )}
       {textError === null && (
-        <ResultPreview queryText={draft.text} locator={isNew ? {path: locator.path} : locator} />
+        <ResultPreview
+          isTable={isTable}
+          onChangeIsTable={setIsTable}
+          queryText={draft.text}
+          locator={isNew ? {path: locator.path} : locator}
+        />
       )}
       {discardDialog}
     </ScrollScreen>

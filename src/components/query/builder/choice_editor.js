@@ -6,15 +6,17 @@ import {MARKERS, PRIORITIES, TASK_STATES} from '../../../format/markers';
 import {Button} from '../../common/button';
 import {Chip} from '../../common/chip';
 
-const CHOICES_BY_FIELD = {task: union(TASK_STATES, MARKERS), priority: PRIORITIES};
+const COMMON_CHOICES = {task: TASK_STATES, priority: PRIORITIES};
 
 /** Selects one or more task markers or priorities. */
 export function ChoiceEditor({field, initialValues, onSubmit}) {
   const [values, setValues] = useState(initialValues);
+  const [showsAllMarkers, setShowsAllMarkers] = useState(false);
+  const choices = union(COMMON_CHOICES[field], initialValues, showsAllMarkers ? MARKERS : []);
   return (
     <>
       <View style={styles.choices}>
-        {union(CHOICES_BY_FIELD[field], initialValues).map(choice => (
+        {choices.map(choice => (
           <Chip
             key={choice}
             label={choice}
@@ -22,6 +24,13 @@ export function ChoiceEditor({field, initialValues, onSubmit}) {
             onPress={() => setValues(xor(values, [choice]))}
           />
         ))}
+        {field === 'task' && !showsAllMarkers && (
+          <Chip
+            label="More…"
+            accessibilityLabel="More states"
+            onPress={() => setShowsAllMarkers(true)}
+          />
+        )}
       </View>
       <Button label="Done" isDisabled={values.length === 0} onPress={() => onSubmit(values)} />
     </>

@@ -38,7 +38,6 @@ export function NameEditor({field, initialValues, onSubmit}) {
         label={INPUT_LABELS[field]}
         value={text}
         error={error}
-        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
