@@ -84,6 +84,10 @@ export const Tasks = types
       const {document, selection} = result;
       const block = document.blocks[findBlockIndex(document, selection.blockKeys[0])];
       self.recordEdit(locator, block.source);
+      if (documents.blockedDocuments.some(openDocument => openDocument.path === path)) {
+        showNotice({message: 'The change is kept but not saved yet. Open its page to see why.'});
+        return null;
+      }
       return {
         previousFields: getBlockFields({...block, source}),
         fields: getBlockFields(block),

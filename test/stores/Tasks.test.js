@@ -11,10 +11,11 @@ describe.each(['markdown', 'org'])('tasks in %s', format => {
   async function openTasks(...blocks) {
     const files = createTaskFiles(format, ...blocks);
     const [path] = Object.keys(files);
-    const {app, graph, readFile, writeFile} = await openTestGraph({files});
+    const {app, graph, graphFiles, readFile, writeFile} = await openTestGraph({files});
     return {
       app,
       graph,
+      graphFiles,
       tasks: graph.tasks,
       task: await findFirstTask(graph, {state: 'all'}),
       readPage: () => readFile(path),
@@ -88,6 +89,13 @@ describe.each(['markdown', 'org'])('tasks in %s', format => {
     const timestamp = {...getBlockFields(task).deadline, date: '2025-03-13'};
     await tasks.setDate(task, {kind: 'deadline', timestamp});
     expect(readPage()).toBe(printBlocks(['TODO a', 'DEADLINE: <2025-03-13 Thu -2d>']));
+  });
+
+  test('a failed save is reported instead of the completion', async () => {
+    const {app, graphFiles, tasks, task} = await openTasks(['DOING a']);
+    graphFiles.failCalls('writeAtomic', {code: 'noSpace'});
+    await tasks.cycleTask(task);
+    expect(app.notices.current.message).toMatch('not saved yet');
   });
 
   test('a task that changed outside the app is reported and left alone', async () => {
