@@ -1,4 +1,4 @@
-import {Buffer, isUtf8} from 'node:buffer';
+import {isUtf8} from 'node:buffer';
 import {realpathSync} from 'node:fs';
 import fs from 'node:fs/promises';
 import nodePath from 'node:path';
@@ -73,6 +73,12 @@ export function createDiskFiles(rootDirectory) {
     return catchNotFound(metadata, null);
   }
 
+  async function requireUnusedPath(path) {
+    if (await stat(path)) {
+      throw new FileError('alreadyExists', path);
+    }
+  }
+
   async function listDirectory(directory) {
     const names = await fs.readdir(directory);
     const entries = await Promise.all(
@@ -97,15 +103,13 @@ export function createDiskFiles(rootDirectory) {
         return bytes.toString();
       }),
     writeAtomic: (path, text) =>
-      replaceFile(path, temporaryPath => fs.writeFile(temporaryPath, Buffer.from(text))),
+      replaceFile(path, temporaryPath => fs.writeFile(temporaryPath, text)),
     createDirectory: path =>
       withAbsolutePath(path, async absolutePath => {
         await fs.mkdir(absolutePath, {recursive: true});
       }),
     async rename(from, to) {
-      if (await stat(to)) {
-        throw new FileError('alreadyExists', to);
-      }
+      await requireUnusedPath(to);
       await withAbsolutePath(from, sourcePath =>
         withAbsolutePath(to, targetPath => fs.rename(sourcePath, targetPath)),
       );
@@ -117,8 +121,12 @@ export function createDiskFiles(rootDirectory) {
         }
         return fs.rm(absolutePath, {recursive: true});
       }),
-    copyIn: (sourceUri, path) =>
-      replaceFile(path, temporaryPath => fs.copyFile(fileURLToPath(sourceUri), temporaryPath)),
+    async copyIn(sourceUri, path) {
+      await requireUnusedPath(path);
+      await replaceFile(path, temporaryPath =>
+        fs.copyFile(fileURLToPath(sourceUri), temporaryPath),
+      );
+    },
     getUri(path) {
       validatePath(path);
       return pathToFileURL(nodePath.join(realRootDirectory, path)).href;

@@ -2,12 +2,14 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {Database} from 'node-sqlite3-wasm';
 
+import {createHashedName} from '../../src/platform/file_paths';
+
 /** Creates the server side of the `databases` service: one SQLite file a name, in `directory`. */
 export function createSqliteDatabases(directory) {
   const connectionByName = new Map();
 
   function getFilePath(name) {
-    return path.join(directory, `${encodeURIComponent(name)}.sqlite`);
+    return path.join(directory, `${createHashedName(name)}.sqlite`);
   }
 
   function getConnection(name) {

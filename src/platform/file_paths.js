@@ -1,6 +1,8 @@
 import {v5 as createNameUuid} from 'uuid';
-
 import {FileError} from '../storage/file_error';
+
+// Leaves room for a prefix and a suffix in a name of 255 bytes, at 3 bytes a UTF-16 code unit.
+const MAX_STEM_LENGTH = 80;
 
 /** Throws `invalidPath` unless `path` is relative and stays inside its root directory. */
 export function validatePath(path) {
@@ -18,18 +20,21 @@ export function encodePath(path) {
   return path.split('/').map(encodeURIComponent).join('/');
 }
 
-// Leaves room for the prefix and suffix in a name of 255 bytes, at 3 bytes a UTF-16 code unit.
-const MAX_STEM_LENGTH = 80;
+/** Returns the absolute path that the percent-encoded `file://` URI names. */
+export function decodeFileUri(uri) {
+  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
+}
 
-function shortenName(name) {
-  const extension = /\.\w{1,8}$/.exec(name)?.[0] ?? '';
-  return createNameUuid(name, createNameUuid.URL) + extension;
+/** Returns a short file name that is the same for the same `text`, whatever its characters. */
+export function createHashedName(text) {
+  return createNameUuid(text, createNameUuid.URL);
 }
 
 /** Returns the hidden sibling `.name.tmp` that is written first and then renamed to `path`. */
 export function getTemporaryPath(path) {
   const nameOffset = path.lastIndexOf('/') + 1;
   const name = path.slice(nameOffset);
-  const stem = name.length > MAX_STEM_LENGTH ? shortenName(name) : name;
+  const extension = /\.\w{1,8}$/.exec(name)?.[0] ?? '';
+  const stem = name.length > MAX_STEM_LENGTH ? createHashedName(name) + extension : name;
   return `${path.slice(0, nameOffset)}.${stem}.tmp`;
 }
