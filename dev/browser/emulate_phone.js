@@ -2,6 +2,8 @@
 import {Appearance, BackHandler} from 'react-native';
 
 import {emulatePhoneAppState} from './app_state';
+import {scrollRowsWithWheel} from './horizontal_scroll';
+import {cancelClickAfterDrag} from './tap';
 import {emulatePhoneTextInput} from './text_input';
 import {emulatePhoneViews} from './view';
 
@@ -35,10 +37,12 @@ reportBodyAsWindow();
 emulatePhoneAppState();
 emulatePhoneTextInput();
 emulatePhoneViews();
+cancelClickAfterDrag();
+scrollRowsWithWheel();
 
 // A browser has no hardware back button.
 BackHandler.addEventListener = () => ({remove() {}});
 
 Appearance.setColorScheme = scheme => {
-  document.documentElement.style.colorScheme = ['light', 'dark'].includes(scheme) ? scheme : '';
+  document.documentElement.style.colorScheme = scheme === 'unspecified' ? '' : scheme;
 };

@@ -61,6 +61,8 @@ body {
   scrollbar-width: none;
 }
 
+/* A modal focuses its backdrop when it opens. */
+[aria-modal] *,
 input,
 textarea {
   outline: none;
