@@ -1,6 +1,4 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
-import {formatJournalTitle} from '../format/journal_dates';
-import {createPageText} from '../format/page_text';
 import {appendBlock} from '../outline/append_block';
 import {FileError} from '../storage/file_error';
 import {parseDeepLink} from '../utils/deep_links';
@@ -84,17 +82,18 @@ export const Capture = types
 
     async function appendToJournal(text) {
       const {clock, graph} = getRoot(self);
-      const {config, documents, journals} = graph;
+      const {documents, journals} = graph;
       const path = await journals.findJournalPath(clock.today);
-      const initialText = createPageText(formatJournalTitle(clock.today, config), path, config);
+      const initialText = journals.getInitialText(clock.today, path);
       const appendText = openDocument => {
         if (openDocument.state !== 'ready') {
           throw new FileError(openDocument.problem, path);
         }
         const {document} = appendBlock(openDocument.document, null, {text});
         documents.applyEdit([{openDocument, document}]);
+        return openDocument;
       };
-      await documents.withDocument(path, appendText, {initialText});
+      return documents.withDocument(path, appendText, {initialText});
     }
 
     return {
@@ -109,20 +108,21 @@ export const Capture = types
       },
 
       /**
-       * Appends the note to today's journal, and resolves with whether this call did so. Rejects,
+       * Appends the note to today's journal, and resolves with `{isSaved}`, or with null when there
+       * is nothing to add. An unsaved edit stays in the journal, which retries the write. Rejects,
        * and keeps the note, when the journal cannot be read.
        */
       async addToJournal() {
         if (self.isAdding || !self.hasText) {
-          return false;
+          return null;
         }
         const {text} = self;
         self.setAdding(true);
         try {
-          await appendToJournal(text.trim());
+          const openDocument = await appendToJournal(text.trim());
           // What a link has added in the meantime remains.
           await self.setText(self.text.slice(text.trimEnd().length).trimStart());
-          return true;
+          return {isSaved: !openDocument.isBlocked};
         } finally {
           self.setAdding(false);
         }

@@ -94,6 +94,16 @@ describe('adding the note', () => {
     expect(app.capture.text).toBe('glaze');
   });
 
+  test('reports a failed write, and the block is saved once on the retry', async () => {
+    const {app, graph, graphFiles, readFile} = await openTestGraph();
+    const restoreWrites = graphFiles.failCalls('writeAtomic', {code: 'noSpace'});
+    app.capture.setText('glaze');
+    expect(await app.capture.addToJournal()).toEqual({isSaved: false});
+    restoreWrites();
+    await graph.documents.flushAll();
+    expect(readFile(JOURNAL_PATH)).toBe('- glaze\n');
+  });
+
   test('leaves the text that a link delivers meanwhile', async () => {
     const {app, services} = await openTestGraph();
     const addition = addNote(app, 'first');

@@ -13,6 +13,9 @@ import {formatJournalTitle} from '../../format/journal_dates';
 import {createThemedStyles, useTheme} from '../../theme/theme';
 import {CARD_RADIUS, TYPOGRAPHY} from '../../theme/tokens';
 
+const ADDED_MESSAGE = 'Added to today’s journal';
+const UNSAVED_MESSAGE = 'Added, but not saved yet. Open today’s journal to see why.';
+
 /** Shows a shared or typed note for confirmation, and adds it to today's journal. */
 export const CaptureScreen = observer(function CaptureScreen({navigation}) {
   const {capture, clock, notices} = useApp();
@@ -38,8 +41,9 @@ export const CaptureScreen = observer(function CaptureScreen({navigation}) {
   async function addNote() {
     setError(null);
     try {
-      if (await capture.addToJournal()) {
-        notices.show({message: 'Added to today’s journal'});
+      const result = await capture.addToJournal();
+      if (result) {
+        notices.show({message: result.isSaved ? ADDED_MESSAGE : UNSAVED_MESSAGE});
         setIsAdded(true);
       }
     } catch (fileError) {
