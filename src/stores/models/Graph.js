@@ -74,6 +74,7 @@ export const Graph = types
         self.renaming.close();
         self.editor.stopEditing();
         self.journals.stop();
+        self.tasks.releaseRows();
         await self.documents.close();
         await self.index.close();
       },
