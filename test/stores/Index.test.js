@@ -210,6 +210,17 @@ describe('saves', () => {
     expect(graph.index).toMatchObject({pageCount: 50, revision: revision + 1});
   });
 
+  test('consecutive saves in a batch share one revision', async () => {
+    const {graph} = await openTestGraph();
+    const {revision} = graph.index;
+    await graph.index.batchUpdates(async () => {
+      await graph.documents.createFile('a.md', '- clay\n');
+      await graph.documents.createFile('b.md', '- clay\n');
+    });
+    await when(() => graph.index.pageCount === 2);
+    expect(graph.index.revision).toBe(revision + 1);
+  });
+
   test('a hidden file stays out of the index when it is saved', async () => {
     const {graph} = await openTestGraph({files: {'logseq/config.edn': '{:hidden ["old"]}'}});
     await graph.documents.createFile('old.md', '- clay\n');

@@ -1,4 +1,6 @@
+import {memo} from 'react';
 import {Text as NativeText, View} from 'react-native';
+import isEqual from 'lodash/isEqual';
 import {observer} from 'mobx-react-lite';
 import {getNamespaceParents} from '../../format/namespaces';
 import {createThemedStyles} from '../../theme/theme';
@@ -11,7 +13,6 @@ import {SwipeRow} from '../common/swipe_row';
 import {Text} from '../common/text';
 import {Touchable} from '../common/touchable';
 import {useOpenTargets} from '../hooks/use_open_targets';
-import {formatEditedLabel} from './edited_label';
 
 /** Shows `Lisbon/Cafés` as a lighter "Lisbon / " followed by "Cafés". */
 function PageTitle({title, config}) {
@@ -37,10 +38,9 @@ function describeMissingFile({aliasOf}, index) {
   return index.isComplete ? 'No notes yet' : 'Indexing…';
 }
 
-/** A row of the Pages list, for a `page` from `listPages`. The actions are `usePageActions`'s. */
-export const PageRow = observer(function PageRow({
+const ObservingPageRow = observer(function ObservingPageRow({
   page,
-  now,
+  editedLabel,
   onDelete,
   onRename,
   onToggleFavorite,
@@ -49,7 +49,7 @@ export const PageRow = observer(function PageRow({
   const {config, index, pages} = useGraph();
   const {openPath, openTag} = useOpenTargets();
   const {title, path, journalDate, backlinkCount} = page;
-  const status = path ? formatEditedLabel(page.mtime, now) : describeMissingFile(page, index);
+  const status = editedLabel ?? describeMissingFile(page, index);
   const menuActions = [
     {
       title: pages.isFavorite(title) ? 'Remove from favorites' : 'Add to favorites',
@@ -97,6 +97,12 @@ export const PageRow = observer(function PageRow({
     </SwipeRow>
   );
 });
+
+/**
+ * A row of the Pages list, for a `page` from `listPages`. `editedLabel` is null without a file, and
+ * the actions are `usePageActions`'s. Each reload makes new objects, so props are compared deeply.
+ */
+export const PageRow = memo(ObservingPageRow, isEqual);
 
 const MENU_INSET = 4;
 

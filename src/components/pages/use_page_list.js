@@ -15,7 +15,7 @@ function createSection(title, pages, count) {
 }
 
 /**
- * Returns the query of the Pages list, whose `data` is `{rows, hasMore, listKey, loadTime}`, and
+ * Returns the query of the Pages list, whose `data` is `{rows, hasMore, listKey}`, and
  * `loadMore()`. Call it from an observer: it follows the sort settings and the favorites.
  */
 export function usePageList(filterText) {
@@ -35,7 +35,7 @@ export function usePageList(filterText) {
       ...createSection('Favorites', favorites),
       ...createSection(isFiltered ? 'Matching pages' : 'All pages', list.pages, list.totalCount),
     ];
-    return {rows, hasMore: list.totalCount > limit, listKey, loadTime: Date.now()};
+    return {rows, hasMore: list.totalCount > limit, listKey};
   }, [listKey, limit, pages.favorites]);
 
   function loadMore() {

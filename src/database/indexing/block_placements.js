@@ -1,6 +1,8 @@
+import {matchBlocks} from '../../format/document';
+
 /**
  * Returns `{id, position, subtreeEnd, parentId, depth}` for each of `blocks`: the columns that can
- * change while a block's source does not. `getBlockId(block)` is called once per block, in order.
+ * change while a block's source does not. `getBlockId(position)` is called once per block, in order.
  */
 export function placeBlocks(blocks, getBlockId) {
   const ancestors = [];
@@ -9,7 +11,7 @@ export function placeBlocks(blocks, getBlockId) {
       ancestors.pop().subtreeEnd = position;
     }
     const placement = {
-      id: getBlockId(block),
+      id: getBlockId(position),
       position,
       subtreeEnd: blocks.length,
       parentId: ancestors.length > 0 ? ancestors[ancestors.length - 1].id : null,
@@ -35,30 +37,25 @@ function isSamePlacement(first, second) {
  * Returns the `added` and `moved` placements and the `deletedIds`.
  */
 export function diffBlocks(storedBlocks, blocks, createBlockId) {
-  const unmatchedBySource = new Map();
-  for (let index = storedBlocks.length - 1; index >= 0; index--) {
-    const storedBlock = storedBlocks[index];
-    const sameSourceBlocks = unmatchedBySource.get(storedBlock.source) ?? [];
-    sameSourceBlocks.push(storedBlock);
-    unmatchedBySource.set(storedBlock.source, sameSourceBlocks);
-  }
+  const matches = storedBlocks.length === 0 ? [] : matchBlocks(storedBlocks, blocks);
+  const isKept = position => matches[position]?.source === blocks[position].source;
+  const placements = placeBlocks(blocks, position =>
+    isKept(position) ? matches[position].id : createBlockId(),
+  );
 
-  const matchById = new Map();
-  const placements = placeBlocks(blocks, block => {
-    const match = unmatchedBySource.get(block.source)?.pop();
-    if (!match) {
-      return createBlockId();
+  const added = [];
+  const moved = [];
+  const isKeptByStoredPosition = new Array(storedBlocks.length).fill(false);
+  placements.forEach((placement, position) => {
+    if (!isKept(position)) {
+      added.push(placement);
+      return;
     }
-    matchById.set(match.id, match);
-    return match.id;
+    isKeptByStoredPosition[matches[position].position] = true;
+    if (!isSamePlacement(matches[position], placement)) {
+      moved.push(placement);
+    }
   });
-
-  return {
-    added: placements.filter(({id}) => !matchById.has(id)),
-    moved: placements.filter(placement => {
-      const match = matchById.get(placement.id);
-      return match && !isSamePlacement(match, placement);
-    }),
-    deletedIds: storedBlocks.filter(({id}) => !matchById.has(id)).map(({id}) => id),
-  };
+  const deletedBlocks = storedBlocks.filter(({position}) => !isKeptByStoredPosition[position]);
+  return {added, moved, deletedIds: deletedBlocks.map(({id}) => id)};
 }

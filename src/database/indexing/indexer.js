@@ -60,6 +60,11 @@ export class Indexer {
     return this.#lastUpdate;
   }
 
+  /** Holds back every write until `promise` settles. */
+  holdWrites(promise) {
+    this.#enqueueWrite(() => promise.catch(noop));
+  }
+
   /** Moves the files that are named like `path` to the front of the synchronization. */
   prioritize(path) {
     this.#urgentStemKeys.add(getStemKey(path));

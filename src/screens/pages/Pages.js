@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useApp, useGraph} from '../../components/app_context';
 import {EmptyState} from '../../components/common/empty_state';
@@ -13,6 +13,7 @@ import {useHeaderRight} from '../../components/hooks/use_header_right';
 import {useRescanControl} from '../../components/hooks/use_rescan_control';
 import {FilteredList} from '../../components/index_status/filtered_list';
 import {IndexErrorState} from '../../components/index_status/index_error_state';
+import {formatEditedLabel} from '../../components/pages/edited_label';
 import {PageRow} from '../../components/pages/page_row';
 import {usePageActions} from '../../components/pages/use_page_actions';
 import {usePageList} from '../../components/pages/use_page_list';
@@ -66,6 +67,8 @@ export const PagesScreen = observer(function PagesScreen() {
   const [filterText, setFilterText] = useState('');
   const rescanControl = useRescanControl();
   const query = usePageList(filterText);
+  // The "Edited" labels are computed again on each visit and on each new day.
+  const labelKey = [useIsFocused(), useApp().clock.today].join();
   const {requestDelete, requestRename, toggleFavorite, dialog} = usePageActions();
 
   useHeaderRight(
@@ -81,7 +84,7 @@ export const PagesScreen = observer(function PagesScreen() {
     ) : (
       <PageRow
         page={row.page}
-        now={query.data.loadTime}
+        editedLabel={row.page.path && formatEditedLabel(row.page.mtime, Date.now())}
         onDelete={requestDelete}
         onRename={requestRename}
         onToggleFavorite={toggleFavorite}
@@ -97,6 +100,7 @@ export const PagesScreen = observer(function PagesScreen() {
         rows={query.data?.rows ?? []}
         scrollKey={query.data?.listKey}
         renderItem={renderRow}
+        extraData={labelKey}
         ListEmptyComponent={<EmptyPageList query={query} title={filterText.trim()} />}
         onEndReached={query.loadMore}
         onEndReachedThreshold={2}

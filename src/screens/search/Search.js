@@ -41,7 +41,7 @@ function SearchRow({row, onOpen}) {
     default:
       return (
         <Text variant="metadata" color="secondaryText" style={styles.capNotice}>
-          {`Showing the first ${MAX_RESULT_COUNT} results. Add a word to narrow them.`}
+          {`Showing the first ${MAX_RESULT_COUNT} results. Try more words.`}
         </Text>
       );
   }

@@ -163,6 +163,16 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
       return update({path, isRemoved: true});
     },
 
+    /**
+     * Resolves with the result of the async function `changeFiles`, whose updates are written in one
+     * transaction after it. `changeFiles` must not wait for the index.
+     */
+    batchUpdates(changeFiles) {
+      const result = Promise.resolve().then(changeFiles);
+      indexer?.holdWrites(result);
+      return result;
+    },
+
     /** Has a synchronization in progress index the files named like `path` next. */
     prioritizeFile(path) {
       if (!self.isComplete) {
