@@ -11,6 +11,7 @@ import {UndoStack} from './models/UndoStack';
 import {createUndoableEdits} from './undoable_edits';
 
 const STALE_STEP_MESSAGE = 'The page has changed since, so that step cannot be repeated or undone.';
+const SAVE_ERROR_MESSAGE = 'Could not save that change. Larch keeps it and tries again.';
 
 /** The one write path of a graph: its open documents, undo, and operations on whole files. */
 export const Documents = types.model('Documents').extend(self => {
@@ -38,8 +39,14 @@ export const Documents = types.model('Documents').extend(self => {
   const {applyEdit, undoStep, undo, redo} = createUndoableEdits({
     registry,
     undoStack,
-    onStaleStep: () => getRoot(self).notices.show({message: STALE_STEP_MESSAGE}),
+    onStaleStep: () => showNotice(STALE_STEP_MESSAGE),
   });
+
+  function showNotice(message) {
+    if (!isClosed) {
+      getRoot(self).notices.show({message});
+    }
+  }
 
   function updateIndex(path, document, {text, mtime, size}) {
     if (isClosed) {
@@ -92,7 +99,7 @@ export const Documents = types.model('Documents').extend(self => {
 
   /** Applies `command` to a located block. Null when the block has changed or it does not apply. */
   function editBlock(locator, command, options) {
-    return withDocument(locator.path, openDocument => {
+    return withDocument(locator.path, async openDocument => {
       openDocument.commitDraft();
       const block = findLocatedBlock(openDocument.document, locator);
       if (!block && openDocument.state === 'ready' && !openDocument.hasUnsavedEdits) {
@@ -104,6 +111,11 @@ export const Documents = types.model('Documents').extend(self => {
         return null;
       }
       const step = applyEdit([{openDocument, document: result.document}]);
+      await openDocument.flush();
+      if (openDocument.saveError) {
+        // The page, which shows the error itself, is usually not on screen.
+        showNotice(SAVE_ERROR_MESSAGE);
+      }
       return {...result, undo: () => withDocument(locator.path, () => undoStep(step))};
     });
   }

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import {flow, getEnv} from 'mobx-state-tree';
 
@@ -44,7 +45,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
     const {path} = self;
     const {files, privateFiles, history, undoStack, updateIndex} = getEnv(self);
     const editRun = createEditRun(history, path);
-    let hasUnsavedRecord = false;
+    let storedEdit = null;
 
     function markSaved(file, editCount) {
       self.baseFile = file;
@@ -116,27 +117,29 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
     });
 
     async function storeUnsavedRecord(text) {
-      hasUnsavedRecord = true;
       const destinationPaths = self.destinations.map(destination => destination.path);
       const unsavedEdit = {path, baseText: self.baseFile.text, text, destinationPaths};
-      await writeUnsavedEdit(privateFiles, unsavedEdit);
+      if (!isEqual(unsavedEdit, storedEdit)) {
+        await writeUnsavedEdit(privateFiles, unsavedEdit);
+        storedEdit = unsavedEdit;
+      }
     }
 
     async function removeUnsavedRecord() {
-      if (hasUnsavedRecord) {
+      if (storedEdit) {
         await deleteUnsavedEdit(privateFiles, path);
-        hasUnsavedRecord = false;
+        storedEdit = null;
       }
     }
 
     return {
       /** Resumes an edit that the previous run of the app could not write. */
-      restoreUnsavedEdit({baseText, text}) {
-        self.loadText(text);
-        self.baseFile = {text: baseText};
+      restoreUnsavedEdit(unsavedEdit) {
+        self.loadText(unsavedEdit.text);
+        self.baseFile = {text: unsavedEdit.baseText};
         self.state = 'ready';
         self.editCount += 1;
-        hasUnsavedRecord = true;
+        storedEdit = unsavedEdit;
       },
 
       /** Reads the file and reconciles with it. `isOwnChange` marks a change made by this app. */

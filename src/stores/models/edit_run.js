@@ -9,6 +9,7 @@ const MAX_RUN_DURATION_MS = 5 * millisecondsInMinute;
 export function createEditRun(history, path) {
   let isBaseTextStored = false;
   let startTime = null;
+  let storedText = null;
 
   async function storeVersion(version) {
     try {
@@ -25,16 +26,22 @@ export function createEditRun(history, path) {
     },
 
     async storeEditedText(text) {
+      if (text === storedText) {
+        return;
+      }
       if (startTime === null || Date.now() - startTime > MAX_RUN_DURATION_MS) {
         startTime = history.createVersionTime();
       }
-      await storeVersion({text, reason: 'edited', savedAt: startTime});
+      if (await storeVersion({text, reason: 'edited', savedAt: startTime})) {
+        storedText = text;
+      }
     },
 
     /** Starts a new run, after the file changed by other means. */
     restart() {
       isBaseTextStored = false;
       startTime = null;
+      storedText = null;
     },
   };
 }
