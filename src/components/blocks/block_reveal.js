@@ -1,5 +1,5 @@
-import {useEffect, useMemo} from 'react';
-import {autorun, observable, runInAction, untracked} from 'mobx';
+import {useEffect, useMemo, useState} from 'react';
+import {autorun, observable, untracked, when} from 'mobx';
 import {getBlockFields} from '../../format/block_fields';
 import {findBlockIndex, getAncestors} from '../../outline/tree';
 import {findBlockRowIndex} from './outline_rows';
@@ -8,6 +8,8 @@ import {HIGHLIGHT_DURATION_MS} from './reveal_highlight';
 // The rows above the revealed one replace their estimated heights within this time.
 const SETTLE_DURATION_MS = 700;
 const TOP_MARGIN = 120;
+// The list renders the rows before `initialScrollIndex` only after a scroll, so it must need one.
+const MIN_INITIAL_SCROLL_INDEX = 40;
 
 /** Returns the keys of the collapsed blocks in `sections` that hide the block with `blockKey`. */
 export function findCollapsedAncestorKeys(sections, blockKey) {
@@ -29,6 +31,13 @@ export function useBlockReveal(sections, blockKey) {
       observable({
         highlightedKey: blockKey,
         expandedKeys: new Set(untracked(() => findCollapsedAncestorKeys(sections, blockKey))),
+        isRowMounted: false,
+        markRowMounted() {
+          this.isRowMounted = true;
+        },
+        endHighlight() {
+          this.highlightedKey = null;
+        },
         /** Returns false when `block` was not opened by the reveal. */
         collapseBlock(block) {
           return this.expandedKeys.delete(block.key) && getBlockFields(block).isCollapsed;
@@ -40,27 +49,41 @@ export function useBlockReveal(sections, blockKey) {
   );
 }
 
-/** Scrolls to the revealed block, and holds it there while the rows above it are measured. */
+/**
+ * Scrolls to the revealed block, and holds it there while the rows above it are measured. Returns
+ * the list's `initialScrollIndex`, with which a distant block is among the first rows rendered.
+ */
 export function useScrollToReveal(reveal, rowLayouts, listRef) {
   useEffect(() => {
-    const blockKey = reveal.highlightedKey;
-    if (blockKey == null) {
-      return undefined;
-    }
+    const timeouts = [];
     const stopScrolling = autorun(() => {
-      const index = findBlockRowIndex(rowLayouts.rows, blockKey);
+      const index = findBlockRowIndex(rowLayouts.rows, reveal.highlightedKey);
       if (index !== -1) {
         const offset = Math.max(0, rowLayouts.getOffset(index) - TOP_MARGIN);
         listRef.current?.scrollToOffset({offset, animated: false});
       }
     });
-    const timeouts = [
-      setTimeout(stopScrolling, SETTLE_DURATION_MS),
-      setTimeout(() => runInAction(() => (reveal.highlightedKey = null)), HIGHLIGHT_DURATION_MS),
-    ];
+    const stopWaiting = when(
+      () => reveal.isRowMounted,
+      () =>
+        timeouts.push(
+          setTimeout(stopScrolling, SETTLE_DURATION_MS),
+          setTimeout(() => reveal.endHighlight(), HIGHLIGHT_DURATION_MS),
+        ),
+    );
     return () => {
       stopScrolling();
+      stopWaiting();
       timeouts.forEach(clearTimeout);
     };
   }, [reveal, rowLayouts, listRef]);
+
+  const [initialScrollIndex] = useState(() => {
+    const index = findBlockRowIndex(
+      rowLayouts.rows,
+      untracked(() => reveal.highlightedKey),
+    );
+    return index >= MIN_INITIAL_SCROLL_INDEX ? index : undefined;
+  });
+  return initialScrollIndex;
 }

@@ -9,8 +9,7 @@ import {useGraph} from '../app_context';
 import {Touchable} from '../common/touchable';
 import {BlockContent} from '../content/block_content';
 import {BlockErrorBoundary} from '../errors/block_error_boundary';
-import {useOpenTargets} from '../hooks/use_open_targets';
-import {BLOCK_ACTIONS, performBlockAction} from './block_actions';
+import {ACCESSIBILITY_ACTIONS, performRowAction} from './accessibility_actions';
 import {Bullet} from './bullet';
 import {CollapseButton} from './collapse_button';
 import {GuideLines} from './guide_lines';
@@ -56,9 +55,8 @@ function useBlockState(blockKey) {
 export const BlockRow = observer(function BlockRow({row, isLifted}) {
   const {openDocument, block, depth} = row;
   const styles = useStyles();
-  const {editor} = useGraph();
-  const {reveal, drag} = useOutline();
-  const {zoomToBlock} = useOpenTargets();
+  const {reveal, drag, actionContext} = useOutline();
+  const {editor, zoomToBlock} = actionContext;
   const state = useBlockState(block.key);
   const outlineWidth = useOutlineWidth();
   const {fontScale} = useWindowDimensions();
@@ -73,7 +71,7 @@ export const BlockRow = observer(function BlockRow({row, isLifted}) {
 
   function handlePress() {
     if (!drag.isHandlingTouch) {
-      performBlockAction(editor, row, isSelecting ? 'select' : 'edit');
+      performRowAction(actionContext, row, isSelecting ? 'select' : 'edit');
     }
   }
 
@@ -128,9 +126,9 @@ export const BlockRow = observer(function BlockRow({row, isLifted}) {
         <Touchable
           aria-label={isSelecting ? 'Select block' : 'Zoom into block'}
           aria-selected={state === 'selected'}
-          accessibilityActions={BLOCK_ACTIONS}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({nativeEvent}) =>
-            performBlockAction(editor, row, nativeEvent.actionName)
+            performRowAction(actionContext, row, nativeEvent.actionName)
           }
           hitSlop={BULLET_HIT_SLOP}
           onPress={handleBulletPress}
@@ -165,8 +163,9 @@ const useStyles = createThemedStyles(colors => ({
   inert: {pointerEvents: 'none'},
   selected: {backgroundColor: colors.accentTint},
   dragged: {opacity: 0.35},
+  // The lifted row stays clear of the bullets, where the drop line shows its depth.
   lifted: {
-    opacity: 0.85,
+    transform: [{translateX: 72}, {scale: 0.92}],
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.card,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',

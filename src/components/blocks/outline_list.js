@@ -1,10 +1,11 @@
 import {useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {RefreshControl} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {observer} from 'mobx-react-lite';
 import {CONTENT_COLUMN} from '../../theme/tokens';
-import {useApp, useGraph} from '../app_context';
 import {useRescanControl} from '../hooks/use_rescan_control';
+import {useActionContext} from '../keyboard/use_action_context';
 import {findCollapsedAncestorKeys, useBlockReveal, useScrollToReveal} from './block_reveal';
 import {BlockDrag} from './drag/block_drag';
 import {DraggableList} from './drag/draggable_list';
@@ -37,15 +38,19 @@ export const OutlineList = observer(function OutlineList({
   revealBlockKey,
   onEndReached,
 }) {
-  const {editor} = useGraph();
-  const {notices} = useApp();
+  // Every row renders again when this changes, so the first one is kept.
+  const [actionContext] = useState(useActionContext());
+  const {editor, notices} = actionContext;
   const listRef = useRef(null);
   const inputRange = useSharedValue(EMPTY_RANGE);
   const [viewport] = useState({offset: 0, height: 0});
   const [rowLayouts] = useState(() => new RowLayouts());
   const [drag] = useState(() => new BlockDrag({editor, notices, rowLayouts}));
   const reveal = useBlockReveal(sections, revealBlockKey);
-  const outline = useMemo(() => ({rowLayouts, reveal, drag}), [rowLayouts, reveal, drag]);
+  const outline = useMemo(
+    () => ({rowLayouts, reveal, drag, actionContext}),
+    [rowLayouts, reveal, drag, actionContext],
+  );
 
   // Undo can put the caret under a collapsed block, which is then displayed open.
   const expandedKeys = new Set([
@@ -65,8 +70,9 @@ export const OutlineList = observer(function OutlineList({
   const selectedRowIndex = findBlockRowIndex(rows, editor.anchorKey);
   const isEditing = useEditorLifecycle(sections, selectedRowIndex !== -1);
   const {dock, coveredHeight} = useToolbarDock(isEditing);
-  const refreshControl = useRescanControl();
-  useScrollToReveal(reveal, rowLayouts, listRef);
+  // The list's scroll view comes from gesture-handler, and yields only to that library's control.
+  const refreshControl = <RefreshControl {...useRescanControl().props} />;
+  const initialScrollIndex = useScrollToReveal(reveal, rowLayouts, listRef);
 
   const overlay = (
     <OutlineOverlay
@@ -91,6 +97,7 @@ export const OutlineList = observer(function OutlineList({
           data={rows}
           renderRow={renderRow}
           getItemLayout={rowLayouts.getItemLayout}
+          initialScrollIndex={initialScrollIndex}
           initialNumToRender={INITIAL_ROW_COUNT}
           maintainVisibleContentPosition={revealBlockKey == null ? undefined : STEADY_POSITION}
           drag={drag}
@@ -113,6 +120,5 @@ export const OutlineList = observer(function OutlineList({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   content: {...CONTENT_COLUMN, flexGrow: 1},
-  // Above the lifted cell, whose zIndex is 999.
-  overlay: {zIndex: 1000, pointerEvents: 'box-none'},
+  overlay: {zIndex: 1, pointerEvents: 'box-none'},
 });

@@ -31,11 +31,12 @@ export function DraggableList({
   onScrollOffsetChange,
   ...listProps
 }) {
-  const [listValues, setListValues] = useState(null);
+  const [listValues, setListValues] = useState({});
   const [isDragging, setIsDragging] = useState(false);
   const [liftCounts, setLiftCounts] = useState({});
   const liftFunctions = useRef(new WeakMap());
   const finger = useRef(null);
+  const swipeRef = useRef();
 
   const reportFinger = useCallback(
     scrollOffset => {
@@ -47,11 +48,9 @@ export function DraggableList({
   );
 
   const gesture = useMemo(() => {
-    if (!listValues) {
-      return Gesture.Manual().enabled(false);
-    }
     const {scrollOffset, touchTranslate, activeCellOffset, activeCellSize, isTouchActiveNative} =
       listValues;
+    const isListReady = scrollOffset !== undefined;
 
     function beginDrag({y}) {
       const offsetY = y + scrollOffset.get();
@@ -98,6 +97,7 @@ export function DraggableList({
     const {beginSwipe, releaseTouch} = drag;
     const longPressPan = Gesture.Pan()
       .withTestId('block-drag')
+      .enabled(isListReady)
       .activateAfterLongPress(LONG_PRESS_DURATION_MS)
       .onTouchesDown(failInsideInput)
       .onStart(({y}) => scheduleOnRN(beginDrag, {y}))
@@ -108,6 +108,8 @@ export function DraggableList({
       .onEnd((_event, isCompleted) => scheduleOnRN(endDrag, isCompleted));
     const swipe = Gesture.Pan()
       .withTestId('block-swipe')
+      .withRef(swipeRef)
+      .enabled(isListReady)
       .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
       .failOffsetY([-SWIPE_VERTICAL_TOLERANCE, SWIPE_VERTICAL_TOLERANCE])
       .onTouchesDown(failInsideInput)
@@ -136,6 +138,7 @@ export function DraggableList({
             onScrollOffsetChange(scrollOffset);
             reportFinger(scrollOffset);
           }}
+          simultaneousHandlers={swipeRef}
           activationDistance={UNREACHABLE_DISTANCE}
           autoscrollThreshold={EDGE_SCROLL_DISTANCE}
           autoscrollSpeed={EDGE_SCROLL_STEP}

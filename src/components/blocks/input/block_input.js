@@ -3,6 +3,7 @@ import {Platform, StyleSheet, TextInput, View} from 'react-native';
 import {observer} from 'mobx-react-lite';
 import {useTheme} from '../../../theme/theme';
 import {useGraph} from '../../app_context';
+import {getDirectionStyle} from '../../content/block_text_style';
 import {useOutline} from '../outline_context';
 import {getTextInsets, ROW_PADDING, useOutlineWidth} from '../row_geometry';
 import {createInputHandlers} from './input_handlers';
@@ -62,7 +63,7 @@ export const BlockInput = observer(function BlockInput({row, rowIndex, scrollInt
         cursorColor={colors.accent}
         selectionHandleColor={colors.accent}
         selectionColor={Platform.OS === 'ios' ? colors.accent : colors.highlight}
-        style={[textStyle, styles.input]}
+        style={[textStyle, getDirectionStyle(text), styles.input, {color: colors.text}]}
         {...handlers.inputProps}
       />
     </View>
