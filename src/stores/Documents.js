@@ -1,4 +1,5 @@
 import once from 'lodash/once';
+import {reaction} from 'mobx';
 import {getParent, getRoot, types} from 'mobx-state-tree';
 
 import {findLocatedBlock} from '../outline/locator';
@@ -11,7 +12,7 @@ import {UndoStack} from './models/UndoStack';
 import {createUndoableEdits} from './undoable_edits';
 
 const STALE_STEP_MESSAGE = 'The page has changed since, so that step cannot be repeated or undone.';
-const SAVE_ERROR_MESSAGE = 'Could not save that change. Larch keeps it and tries again.';
+const SAVE_ERROR_MESSAGE = 'A change could not be saved. Larch keeps it and tries again.';
 
 /** The one write path of a graph: its open documents, undo, and operations on whole files. */
 export const Documents = types.model('Documents').extend(self => {
@@ -99,7 +100,7 @@ export const Documents = types.model('Documents').extend(self => {
 
   /** Applies `command` to a located block. Null when the block has changed or it does not apply. */
   function editBlock(locator, command, options) {
-    return withDocument(locator.path, async openDocument => {
+    return withDocument(locator.path, openDocument => {
       openDocument.commitDraft();
       const block = findLocatedBlock(openDocument.document, locator);
       if (!block && openDocument.state === 'ready' && !openDocument.hasUnsavedEdits) {
@@ -111,11 +112,6 @@ export const Documents = types.model('Documents').extend(self => {
         return null;
       }
       const step = applyEdit([{openDocument, document: result.document}]);
-      await openDocument.flush();
-      if (openDocument.saveError) {
-        // The page, which shows the error itself, is usually not on screen.
-        showNotice(SAVE_ERROR_MESSAGE);
-      }
       return {...result, undo: () => withDocument(locator.path, () => undoStep(step))};
     });
   }
@@ -148,6 +144,13 @@ export const Documents = types.model('Documents').extend(self => {
         findDocument: registry.findDocument,
         whenStarted: start,
       }),
+      afterCreate() {
+        // A page shows its own error, but it may be closed or scrolled away from the banner.
+        reaction(
+          () => self.blockedDocuments.some(({saveError}) => saveError),
+          hasSaveError => hasSaveError && showNotice(SAVE_ERROR_MESSAGE),
+        );
+      },
       start,
       acquire(path, options) {
         const openDocument = registry.acquire(path, options);

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {createThemedStyles} from '../../theme/theme';
-import {CARD_RADIUS, MIN_TOUCH_SIZE} from '../../theme/tokens';
+import {CARD_RADIUS, MARGIN, MIN_TOUCH_SIZE} from '../../theme/tokens';
 import {Icon} from '../common/icon';
 import {Text} from '../common/text';
 import {Touchable} from '../common/touchable';
@@ -36,6 +36,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     gap: 10,
     marginVertical: 8,
+    marginHorizontal: MARGIN,
     paddingTop: 12,
     paddingHorizontal: 12,
     borderRadius: CARD_RADIUS,

@@ -1,9 +1,12 @@
 import {getBlockIndent, setBlockIndent, setBlockProperty} from '../../format/block_edits';
 import {getBlockFields} from '../../format/block_fields';
 import {parseDocument, printDocument} from '../../format/document';
+import {hasLineEnding, LINE_ENDING} from '../../format/line_endings';
 import {getSyntax} from '../../format/syntax';
 import {createBlockItems, getBlockSignature} from './block_items';
 import {mergeSequences, uniteSequences} from './merge_sequences';
+
+const LINE_PATTERN = /[^\r\n]*(?:\r\n?|\n)|[^\r\n]+/g;
 
 function mergeItems(documents, getItems) {
   const [base, mine, theirs] = [documents.base, documents.mine, documents.theirs].map(
@@ -13,7 +16,7 @@ function mergeItems(documents, getItems) {
 }
 
 function getPreambleLineItems({blocks}) {
-  const lines = blocks[0]?.isPreamble ? blocks[0].source.match(/[^\n]*\n|[^\n]+/g) : [];
+  const lines = blocks[0]?.isPreamble ? blocks[0].source.match(LINE_PATTERN) : [];
   return lines.map(line => ({line, depth: 0, signature: line.trimEnd()}));
 }
 
@@ -25,7 +28,7 @@ function getOutlineItems({blocks}) {
 function mergePreambles(documents) {
   const {lineEnding} = documents.theirs;
   const lines = mergeItems(documents, getPreambleLineItems).map(({line}) =>
-    line.endsWith('\n') ? line : line + lineEnding,
+    hasLineEnding(line) ? line : line + lineEnding,
   );
   return {source: lines.join('')};
 }
@@ -42,7 +45,7 @@ function adoptBlocks(blocks, theirBlocks, theirs) {
     if (theirBlocks.has(block)) {
       return block;
     }
-    const adopted = {...block, source: block.source.replace(/\r?\n/g, theirs.lineEnding)};
+    const adopted = {...block, source: block.source.split(LINE_ENDING).join(theirs.lineEnding)};
     if (!keptIds.has(getBlockFields(block).id)) {
       return adopted;
     }

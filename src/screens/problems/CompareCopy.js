@@ -91,7 +91,7 @@ export const CompareCopyScreen = observer(function CompareCopyScreen({navigation
   }
   if (unready) {
     return (
-      <ScrollScreen>
+      <ScrollScreen contentStyle={styles.status}>
         <DocumentStatus openDocument={unready} />
       </ScrollScreen>
     );
@@ -108,6 +108,7 @@ export const CompareCopyScreen = observer(function CompareCopyScreen({navigation
 });
 
 const styles = StyleSheet.create({
+  status: {paddingHorizontal: 0},
   header: {gap: 4, marginBottom: 20},
   actions: {gap: 8, marginTop: 6},
 });

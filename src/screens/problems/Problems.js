@@ -66,7 +66,7 @@ export const ProblemsScreen = observer(function ProblemsScreen({navigation}) {
         ListHeaderComponent={
           cards.length > 0 ? (
             <Text variant="metadata" color="secondaryText" style={styles.introduction}>
-              Larch never overwrites these files. Rescan after you correct one.
+              Larch leaves these files as they are. Rescan after you correct one.
             </Text>
           ) : null
         }

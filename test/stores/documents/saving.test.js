@@ -203,7 +203,7 @@ describe('a failed write', () => {
     failWrites('pages/b.md');
     const locator = {path: 'pages/b.md', position: 0, source: '- b\n'};
     await documents.editBlock(locator, setBlockText, {text: 'c'});
-    expect(app.notices.current.message).toContain('Could not save');
+    expect(app.notices.current.message).toContain('could not be saved');
   });
 
   test('of history does not block the save', async () => {
