@@ -1,18 +1,18 @@
 import {execFileSync} from 'node:child_process';
 import path from 'node:path';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
+const PREVIEW_DIRECTORY = path.resolve(__dirname, '../../../dev');
 
 /** Builds the preview once a run, unless PREVIEW_BUILD_DIRECTORY names an existing build. */
 export default function buildPreview() {
   if (process.env.PREVIEW_BUILD_DIRECTORY) {
     return;
   }
-  const outputDirectory = path.join(PROJECT_DIRECTORY, 'dev/.data/build');
+  const outputDirectory = path.join(PREVIEW_DIRECTORY, '.data/build');
   execFileSync(
     process.execPath,
-    ['scripts/expo.js', 'export', 'dev', '--platform', 'web', '--output-dir', outputDirectory],
-    {cwd: PROJECT_DIRECTORY, stdio: 'inherit'},
+    ['../scripts/expo.js', 'export', '--platform', 'web', '--output-dir', outputDirectory],
+    {cwd: PREVIEW_DIRECTORY, stdio: 'inherit'},
   );
   process.env.PREVIEW_BUILD_DIRECTORY = outputDirectory;
 }
