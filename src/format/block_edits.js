@@ -79,7 +79,7 @@ export function createBlock({content = '', depth = 0, indent}, pageDocument) {
   const prefix = getSyntax(format).formatPrefix(indent ?? getDefaultIndent(depth, pageDocument));
   const source = (format === 'org' ? prefix : prefix.trimEnd()) + lineEnding;
   const block = {key: createBlockKey(), format, depth, isPreamble: false, source};
-  return setBlockContent(block, content.replace(/\r\n/g, '\n'), pageDocument);
+  return setBlockContent(block, content, pageDocument);
 }
 
 /** Creates an empty preamble, to be filled by `setBlockProperty` or `setBlockContent`. */

@@ -1,5 +1,6 @@
 import {isDisplayedKind, parseLayout} from './block_layout';
 import {getBlockContent} from './block_lines';
+import {hasLineEnding} from './line_endings';
 import {MARKERS, MARKER_SOURCE, TASK_STATE_BY_MARKER} from './markers';
 
 const TASK_HEAD = `(?:(${MARKER_SOURCE})(?: +|$))?(?:\\[#([^\\s\\]])\\] *)?`;
@@ -43,7 +44,7 @@ function readHead(block, content) {
   const head = parseHead(content, block.format);
   // A marker needs a space after it, except at the end of the file.
   const endsAtLineBreak =
-    head.length === content.length && content.endsWith(head.marker) && block.source.endsWith('\n');
+    head.length === content.length && content.endsWith(head.marker) && hasLineEnding(block.source);
   return head.marker && endsAtLineBreak
     ? {...head, marker: null, length: head.length - head.marker.length}
     : head;

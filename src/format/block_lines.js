@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 
+import {LINE_ENDING, getLengthBeforeEnding, hasLineEnding} from './line_endings';
 import {getSyntax, readBlockPrefix} from './syntax';
 
 // Converts between a block's source and its content: the text without the bullet, the
@@ -7,31 +8,24 @@ import {getSyntax, readBlockPrefix} from './syntax';
 
 const BARE_HEADING = /^#+(?:[ \t]|$)/;
 
-const getContinuationPattern = memoize(width => new RegExp(`\\r?\\n[ \\t]{0,${width}}`, 'g'));
-
-/** Returns the length of `source` without its final line ending. */
-function getTextLength(source) {
-  const {length} = source;
-  if (source[length - 1] !== '\n') {
-    return length;
-  }
-  return source[length - 2] === '\r' ? length - 2 : length - 1;
-}
+const getContinuationPattern = memoize(
+  width => new RegExp(`(?:${LINE_ENDING.source})[ \\t]{0,${width}}`, 'g'),
+);
 
 export function getBlockContent(block) {
   const {prefix, continuationIndent} = readBlockPrefix(block);
-  const text = block.source.slice(prefix.length, getTextLength(block.source));
-  return text.includes('\n')
+  const text = block.source.slice(prefix.length, getLengthBeforeEnding(block.source));
+  return text.includes('\n') || text.includes('\r')
     ? text.replace(getContinuationPattern(continuationIndent.length), '\n')
     : text;
 }
 
 /** Returns `{prefix, text, ending}` for each line; their concatenation is the block's source. */
 export function splitSourceLines(block) {
-  const rawLines = block.source.match(/[^\n]*\n|[^\n]+/g) ?? [''];
+  const rawLines = block.source.match(/[^\r\n]*(?:\r\n?|\n)|[^\r\n]+/g) ?? [''];
   const texts = getBlockContent(block).split('\n');
   return rawLines.map((rawLine, index) => {
-    const textEnd = getTextLength(rawLine);
+    const textEnd = getLengthBeforeEnding(rawLine);
     const text = texts[index];
     return {prefix: rawLine.slice(0, textEnd - text.length), text, ending: rawLine.slice(textEnd)};
   });
@@ -85,7 +79,7 @@ export function replaceSourceContent(block, content, lineEnding) {
     return '';
   }
   const oldLines = splitSourceLines(block);
-  const texts = content.split('\n');
+  const texts = content.split(LINE_ENDING);
   const matches = matchLines(oldLines, texts);
   const firstPrefix = getFirstLinePrefix(block, oldLines[0], texts[0]);
   const {continuationIndent} = readBlockPrefix({...block, source: firstPrefix});
@@ -96,7 +90,7 @@ export function replaceSourceContent(block, content, lineEnding) {
     ending: matches[index]?.ending || lineEnding,
   }));
   const lastLine = lines[lines.length - 1];
-  const lacksFinalEnding = block.source !== '' && !block.source.endsWith('\n');
+  const lacksFinalEnding = block.source !== '' && !hasLineEnding(block.source);
   if (lacksFinalEnding && lastLine.prefix + lastLine.text !== '') {
     lastLine.ending = '';
   }

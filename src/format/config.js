@@ -3,6 +3,7 @@ import {parseEDNString, toEDNStringFromSimpleObject} from 'edn-data';
 import {isValidDatePattern} from './date_patterns';
 import {findMapEntries} from './edn_entries';
 import {DEFAULT_JOURNAL_TITLE_FORMAT} from './journal_dates';
+import {detectLineEnding} from './line_endings';
 import {normalizePropertyKey} from './properties';
 
 const PARSE_OPTIONS = {mapAs: 'object', keywordAs: 'string', setAs: 'array', listAs: 'array'};
@@ -88,7 +89,7 @@ export function createConfigText(format) {
 export function setConfigValue(text, ednKey, value) {
   const valueText = toEDNStringFromSimpleObject(value);
   const map = findMapEntries(text);
-  const lineEnding = text.includes('\r\n') ? '\r\n' : '\n';
+  const lineEnding = detectLineEnding(text) ?? '\n';
   if (!map) {
     return `${text}${text === '' ? '' : lineEnding}{:${ednKey} ${valueText}}${lineEnding}`;
   }

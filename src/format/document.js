@@ -1,3 +1,4 @@
+import {detectLineEnding, hasLineEnding, replaceLoneCarriageReturns} from './line_endings';
 import {createRegionFinder, findFrontMatterEnd} from './regions';
 import {getSyntax} from './syntax';
 
@@ -68,10 +69,6 @@ function detectIndentUnit(starts, format) {
   return starts[childIndex].indent.slice(starts[childIndex - 1].indent.length);
 }
 
-function detectLineEnding(text) {
-  return text[text.indexOf('\n') - 1] === '\r' ? '\r\n' : '\n';
-}
-
 /**
  * Splits any string into blocks without losing a character.
  * `defaultIndentUnit` applies when the text has no nested block to detect the unit from.
@@ -79,7 +76,7 @@ function detectLineEnding(text) {
 export function parseDocument(fileText, format, defaultIndentUnit = DEFAULT_INDENT_UNIT) {
   const byteOrderMark = fileText[0] === BYTE_ORDER_MARK ? BYTE_ORDER_MARK : '';
   const text = byteOrderMark ? fileText.slice(1) : fileText;
-  const starts = findBlockStarts(text, getSyntax(format));
+  const starts = findBlockStarts(replaceLoneCarriageReturns(text), getSyntax(format));
 
   const blocks = [];
   const preamble = text.slice(0, starts[0]?.offset);
@@ -94,7 +91,7 @@ export function parseDocument(fileText, format, defaultIndentUnit = DEFAULT_INDE
   return {
     format,
     byteOrderMark,
-    lineEnding: detectLineEnding(text),
+    lineEnding: detectLineEnding(text) ?? '\n',
     indentUnit: detectIndentUnit(starts, format) ?? defaultIndentUnit,
     blocks,
   };
@@ -104,13 +101,13 @@ export function parseDocument(fileText, format, defaultIndentUnit = DEFAULT_INDE
 export function printDocument({byteOrderMark, lineEnding, blocks}) {
   const lastIndex = blocks.length - 1;
   const sources = blocks.map(({source}, index) =>
-    index === lastIndex || source === '' || source.endsWith('\n') ? source : source + lineEnding,
+    index === lastIndex || source === '' || hasLineEnding(source) ? source : source + lineEnding,
   );
   return byteOrderMark + sources.join('');
 }
 
 /** For each of `blocks`, finds the block of `previousBlocks` that it continues, if any. */
-function matchBlocks(previousBlocks, blocks) {
+export function matchBlocks(previousBlocks, blocks) {
   const matches = new Array(blocks.length);
   const shift = previousBlocks.length - blocks.length;
   let start = 0;
@@ -174,6 +171,6 @@ export function reparseDocument(previousDocument, text) {
       match.isPreamble === block.isPreamble;
     return isUnchanged ? match : {...block, key: match.key};
   });
-  const lineEnding = text.includes('\n') ? parsed.lineEnding : previousDocument.lineEnding;
+  const lineEnding = detectLineEnding(text) ?? previousDocument.lineEnding;
   return {...parsed, lineEnding, blocks};
 }

@@ -1,5 +1,6 @@
 import {parseHead} from './block_fields';
 import {isBlankLine, parseLayout} from './block_layout';
+import {LINE_ENDING} from './line_endings';
 import {isHiddenProperty} from './properties';
 import {findBodyIndex, getPropertyLineIndexes, setContentProperty} from './property_edits';
 
@@ -90,10 +91,10 @@ function preservesMeaning(content, text, oldParts, context) {
 /** Returns `content` with its editable text replaced. Trailing blank lines of `text` are dropped. */
 export function replaceEditableText(content, text, context) {
   const oldParts = separateLines(content, context);
-  const typedLines = text.split(/\r?\n/);
+  const typedLines = text.split(LINE_ENDING);
   const newLines = typedLines.slice(0, countLinesBeforeTrailingBlanks(typedLines));
   const newText = newLines.join('\n');
-  if ([text, newText].includes(oldParts.visibleLines.join('\n'))) {
+  if (newText === oldParts.visibleLines.join('\n')) {
     return content;
   }
   let body = restoreAtOldPositions(newLines, oldParts);

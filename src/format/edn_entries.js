@@ -2,7 +2,7 @@
 // as `#(...)` and `'form`, that an EDN parser rejects, and a value must be replaceable in place.
 
 const TOKEN =
-  /[\s,]+|;[^\n]*|#?"[^"\\]*(?:\\[^][^"\\]*)*"|#_|#?[([{]|[)\]}]|['`@~]|(?:\\[^]|[^\s,;"()[\]{}])+|"/g;
+  /[\s,]+|;[^\r\n]*|#?"[^"\\]*(?:\\[^][^"\\]*)*"|#_|#?[([{]|[)\]}]|['`@~]|(?:\\[^]|[^\s,;"()[\]{}])+|"/g;
 const IGNORED_TOKEN = /^[\s,;]/;
 const OPENER = /^#?[([{]$/;
 const CLOSERS = {'(': ')', '[': ']', '{': '}'};

@@ -9,7 +9,7 @@ import {scanPropertyReferences} from './references';
 export {getPageKey} from './page_keys';
 
 const CONTENTS_PATH = /^pages\/contents\.[^./]+$/;
-const DIRECTIVE_LINE = /\n[ \t]*#\+[^\s:]+:/;
+const DIRECTIVE_LINE = /[\r\n][ \t]*#\+[^\s:]+:/;
 
 function mayHoldBodyDirective({isPreamble, source}) {
   return !isPreamble && source.includes('#+') && DIRECTIVE_LINE.test(source);

@@ -24,8 +24,10 @@ const SHARED_LITERALS = [
   '://[^\\s[]*',
   `(?=\\[:[a-z])${createHiccupSource(4)}`,
 ];
+// No lazy quantifier: Hermes first scans to the end of the line for each one.
+const CODE_SPANS = ['``[^`\\n]+(?:`[^`\\n]+){0,64}``', '`[^`\\n]+`'];
 const LITERALS = {
-  markdown: new RegExp([...SHARED_LITERALS, '``[^\\n]+?``', '`[^`\\n]+`'].join('|'), 'y'),
+  markdown: new RegExp([...SHARED_LITERALS, ...CODE_SPANS].join('|'), 'y'),
   org: new RegExp(
     [...SHARED_LITERALS, '\\B~[^\\s~][^~\\n]*~', '\\B=[^\\s=][^=\\n]*='].join('|'),
     'y',

@@ -4,7 +4,7 @@ import {REGION_OPENERS} from './regions';
 // A block's "indent" is the text that sets its nesting: the whitespace before a Markdown bullet,
 // or the stars of an Org headline. Its "prefix" is everything on line 1 before the content.
 
-const WORD_END = '(?=[ \\t\\n]|\\r\\n|$)';
+const WORD_END = '(?=[ \\t\\r\\n]|$)';
 
 /** Matches a line that starts a block (groups 1, 2) or opens a region (group 3), or both. */
 function createBoundaryPattern(blockStart, regionOpeners) {

@@ -56,6 +56,7 @@ describe('setEditableText', () => {
       '- a\n  new\nb\n     c\n',
     ],
     ['keeps the ending of each line', '- a\n  b\r\n', 'a\nB', '- a\n  B\r\n'],
+    ['follows lone carriage returns', '- a\r  id:: 1\r', 'a\nb', '- a\r  id:: 1\r  b\r'],
     ['adds no final newline', '- a', 'a\nb', '- a\n  b'],
     [
       'joins a new property to the hidden run',

@@ -41,6 +41,9 @@ describe('Markdown block boundaries', () => {
     ['an HTML element', ['- <div class="a">\n  - x\n  </div>\n', '- b\n']],
     ['a self-closing HTML element', ['- <div />\n', '- b </div>\n']],
     ['an HTML comment', ['- <!--\n- x\n-->\n', '- b\n']],
+    ['an unclosed element before a closed one', ['- <b>x\n', '- <b>y</b>\n']],
+    ['angle brackets that are no element', ['- <T>\n', '- </T>\n']],
+    ['lone carriage returns', ['- a\r  ```\r  - x\r  ```\r', '- b\r']],
     ['a Unicode line separator', ['- a\u2028- b\n']],
   ])('with %s', (_, sources) => {
     expect(parseSources(sources.join(''))).toEqual(sources);

@@ -1,0 +1,25 @@
+/** LF, CRLF, or the lone CR of classic Mac OS. */
+export const LINE_ENDING = /\r\n?|\n/;
+
+export function hasLineEnding(text) {
+  const lastCharacter = text[text.length - 1];
+  return lastCharacter === '\n' || lastCharacter === '\r';
+}
+
+/** Returns the length of `text` without its final line ending. */
+export function getLengthBeforeEnding(text) {
+  if (!hasLineEnding(text)) {
+    return text.length;
+  }
+  return text.length - (text.endsWith('\r\n') ? 2 : 1);
+}
+
+/** Returns the first line ending of `text`, or null when it has one line. */
+export function detectLineEnding(text) {
+  return LINE_ENDING.exec(text)?.[0] ?? null;
+}
+
+/** Returns a text of the same length in which every line ends with LF. */
+export function replaceLoneCarriageReturns(text) {
+  return text.includes('\r') ? text.replace(/\r(?!\n)/g, '\n') : text;
+}
