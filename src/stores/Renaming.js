@@ -42,7 +42,7 @@ export const Renaming = types
         progress => self.setState({progress}),
         PROGRESS_INTERVAL_MILLISECONDS,
       );
-      self.setState({progress: {completedCount: 0, totalCount: 0}, failures: []});
+      self.setState({progress: {completedCount: 0, totalCount: 0}});
       try {
         const isCanceled = () => isClosed;
         const failures = await runRenameSteps(getGraph(), self.pendingPages, {
@@ -71,6 +71,7 @@ export const Renaming = types
         if (!self.pendingPages) {
           return true;
         }
+        self.setState({failures: []});
         await synchronizeIndex();
         return !isClosed && runPendingRename();
       });
@@ -78,14 +79,19 @@ export const Renaming = types
 
     async function finishRenameWithNotice() {
       const [{oldTitle, newTitle}] = self.pendingPages;
-      const {notices} = getRoot(self);
       if (await finishRename()) {
-        notices.show({message: `Finished renaming “${oldTitle}” to “${newTitle}”`});
-      } else if (!isClosed) {
-        notices.show({
-          message: `Some files still use the old name “${oldTitle}”`,
+        getRoot(self).notices.show({message: `Finished renaming “${oldTitle}” to “${newTitle}”`});
+      } else {
+        showUnfinishedNotice();
+      }
+    }
+
+    function showUnfinishedNotice() {
+      if (!isClosed) {
+        getRoot(self).notices.show({
+          message: `Some files still use the old name “${self.pendingPages[0].oldTitle}”`,
           actionLabel: 'Retry',
-          onAction: () => self.pendingPages && finishRenameWithNotice(),
+          onAction: () => !isClosed && self.pendingPages && finishRenameWithNotice(),
         });
       }
     }
@@ -141,6 +147,8 @@ export const Renaming = types
 
       /** Tries the unfinished rename again. Resolves with whether it is now complete. */
       finishRename,
+
+      showUnfinishedNotice,
 
       /** Gives up the unfinished rename; the files keep the names and references they have now. */
       abandonRename: () => runExclusively(discardPlan),

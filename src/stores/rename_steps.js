@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
 
@@ -11,6 +12,7 @@ import {listMentioningPaths} from './rename_planning';
 // completes a rename that was interrupted at any point.
 
 const CONCURRENT_FILE_COUNT = 8;
+const FILES_PER_INDEX_UPDATE = 100;
 
 async function moveUnlessDone({documents, files}, fromPath, toPath) {
   if ((await files.stat(fromPath)) && !(await files.stat(toPath))) {
@@ -63,7 +65,7 @@ export async function runRenameSteps(graph, pages, {onProgress, isCanceled}) {
   let completedCount = 0;
   onProgress({completedCount, totalCount: paths.length});
 
-  await pLimit(CONCURRENT_FILE_COUNT).map(paths, async path => {
+  async function rewriteFile(path) {
     await yieldIfDue();
     if (isCanceled()) {
       return;
@@ -77,7 +79,14 @@ export async function runRenameSteps(graph, pages, {onProgress, isCanceled}) {
     }
     completedCount += 1;
     onProgress({completedCount, totalCount: paths.length});
-  });
+  }
+
+  const limit = pLimit(CONCURRENT_FILE_COUNT);
+  for (const batch of chunk(paths, FILES_PER_INDEX_UPDATE)) {
+    if (!isCanceled()) {
+      await graph.index.batchUpdates(() => limit.map(batch, rewriteFile));
+    }
+  }
 
   await rewriteConfig(graph, rewriter);
   return failures;

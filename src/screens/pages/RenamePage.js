@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {CommonActions} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 
 import {useApp, useGraph} from '../../components/app_context';
@@ -41,7 +42,6 @@ export const RenamePageScreen = observer(function RenamePageScreen({navigation, 
   const [text, setText] = useState(title);
   const [error, setError] = useState(null);
   const [step, setStep] = useState('editing'); // Then 'confirming' and 'submitting'.
-  const [renamedPages, setRenamedPages] = useState(null);
 
   const {pendingPages} = renaming;
   const newTitle = text.trim();
@@ -50,33 +50,35 @@ export const RenamePageScreen = observer(function RenamePageScreen({navigation, 
   const otherPages = scope
     ? listRenamedPages(scope.page, scope.relatedPages, newTitle, config).slice(1)
     : [];
-  const hasUnsavedInput = hasNewTitle && step === 'editing' && !pendingPages && !renamedPages;
+  const hasUnsavedInput = hasNewTitle && step === 'editing' && !pendingPages;
   const discardDialog = useDiscardConfirmation(hasUnsavedInput, DISCARD_QUESTION);
 
-  useEffect(() => {
-    if (renamedPages) {
-      const state = navigation.getState();
+  /** Closes this screen, unless the user already has, and reopens the renamed pages below it. */
+  function showRenamedPages(pages) {
+    navigation.dispatch(state => {
       const otherRoutes = state.routes.filter(({key}) => key !== route.key);
-      const routes = replaceRenamedRoutes(otherRoutes, renamedPages, config);
-      navigation.reset({...state, routes, index: routes.length - 1});
-    }
-    // The stack is reset once, when the rename ends.
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-  }, [renamedPages]);
+      const routes = replaceRenamedRoutes(otherRoutes, pages, config);
+      return CommonActions.reset({...state, routes, index: routes.length - 1});
+    });
+  }
 
-  function finishWith(pages) {
-    notices.show({message: `Renamed to “${pages[0].newTitle}”`});
-    setRenamedPages(pages);
+  function handleOutcome({pages, isComplete}) {
+    if (isComplete) {
+      notices.show({message: `Renamed to “${pages[0].newTitle}”`});
+      showRenamedPages(pages);
+    } else if (!navigation.isFocused()) {
+      renaming.showUnfinishedNotice();
+    }
   }
 
   async function renamePage() {
     setStep('submitting');
     const result = await renaming.renamePage(title, newTitle).catch(() => ({error: START_ERROR}));
-    if (result.isComplete) {
-      finishWith(result.pages);
-    } else {
-      setError(result.error ?? null);
+    if (result.error) {
+      setError(result.error);
       setStep('editing');
+    } else {
+      handleOutcome(result);
     }
   }
 
@@ -89,28 +91,22 @@ export const RenamePageScreen = observer(function RenamePageScreen({navigation, 
   }
 
   async function retryRename() {
-    if (await renaming.finishRename()) {
-      finishWith(pendingPages);
-    }
+    handleOutcome({pages: pendingPages, isComplete: await renaming.finishRename()});
   }
 
   async function abandonRename() {
     await renaming.abandonRename();
-    setRenamedPages(pendingPages);
+    showRenamedPages(pendingPages);
   }
 
   useHeaderRight(
     !pendingPages && <HeaderTextButton label="Rename" isDisabled={!canSubmit} onPress={submit} />,
   );
 
-  if (pendingPages || renamedPages) {
+  if (pendingPages) {
     return (
       <ScrollScreen>
-        <PendingRename
-          pages={pendingPages ?? renamedPages}
-          onRetry={retryRename}
-          onAbandon={abandonRename}
-        />
+        <PendingRename pages={pendingPages} onRetry={retryRename} onAbandon={abandonRename} />
       </ScrollScreen>
     );
   }
