@@ -58,6 +58,12 @@ test('Collapse all collapses every parent', async ({page, preview}) => {
   await expectFile(preview, 'pages/Rome.md').toBe('- a\n  collapsed:: true\n\t- b\n');
 });
 
+test('Insert query opens the query builder', async ({page, preview}) => {
+  await openPage(page, preview, 'Rome', {'pages/Rome.md': '- a\n'});
+  await selectMenuItem(page, 'Insert query');
+  await expect(page.getByRole('button', {name: 'Insert', exact: true})).toBeVisible();
+});
+
 test('the screen follows a rename', async ({page, preview}) => {
   await openPage(page, preview, 'Rome', {'pages/Rome.md': '- forum\n'});
   await selectMenuItem(page, 'Rename');

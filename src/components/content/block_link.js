@@ -20,7 +20,11 @@ export const BlockLink = observer(function BlockLink({node, isInteractive, rende
   const styles = useInlineStyles();
   const {index} = useGraph();
   const {zoomToBlock} = useOpenTargets();
-  const {data: block, isLoading} = useIndexQuery(() => index.findBlockById(node.id), [node.id]);
+  const {
+    data: block,
+    isLoading,
+    error,
+  } = useIndexQuery(() => index.findBlockById(node.id), [node.id]);
   const hasLabel = node.children.length > 0;
 
   if (block) {
@@ -33,7 +37,7 @@ export const BlockLink = observer(function BlockLink({node, isInteractive, rende
       </LinkSpan>
     );
   }
-  const notice = isLoading || !index.isComplete ? '…' : 'Referenced block not found';
+  const notice = isLoading || error || !index.isComplete ? '…' : 'Referenced block not found';
   return (
     <Text>
       {renderNodes(node.children)}

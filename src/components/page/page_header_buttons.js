@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useApp, useGraph} from '../app_context';
+import {useGraph} from '../app_context';
 import {IconButton} from '../common/icon_button';
 import {MenuButton} from '../common/menu_button';
 
@@ -8,6 +8,7 @@ import {MenuButton} from '../common/menu_button';
 export const PageHeaderButtons = observer(function PageHeaderButtons({
   page,
   openDocument,
+  onToggleFavorite,
   onAddProperty,
   onSetAllCollapsed,
   onRename,
@@ -15,24 +16,20 @@ export const PageHeaderButtons = observer(function PageHeaderButtons({
 }) {
   const navigation = useNavigation();
   const {pages} = useGraph();
-  const {notices} = useApp();
   const isFavorite = pages.isFavorite(page.title);
   const isReadOnly = openDocument.state !== 'ready';
   const hasNoFile = isReadOnly || !openDocument.existsOnDisk;
 
-  async function toggleFavorite() {
-    try {
-      await pages.toggleFavorite(page.title);
-    } catch {
-      notices.show({message: 'Favorites could not be saved to logseq/config.edn'});
-    }
-  }
-
   const renameActions = page.journalDate
     ? []
-    : [{title: 'Rename', isDisabled: hasNoFile, onSelect: onRename}];
+    : [{title: 'Rename', isDisabled: isReadOnly, onSelect: onRename}];
   const actions = [
     {title: 'Add property', isDisabled: isReadOnly, onSelect: onAddProperty},
+    {
+      title: 'Insert query',
+      isDisabled: isReadOnly,
+      onSelect: () => navigation.navigate('QueryBuilder', {locator: {path: openDocument.path}}),
+    },
     ...renameActions,
     {
       title: 'Page history',
@@ -48,7 +45,7 @@ export const PageHeaderButtons = observer(function PageHeaderButtons({
         icon={isFavorite ? 'starFilled' : 'star'}
         label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
         color={isFavorite ? 'accent' : 'text'}
-        onPress={toggleFavorite}
+        onPress={onToggleFavorite}
       />
       <MenuButton icon="more" label="Page menu" actions={actions} />
     </>

@@ -31,7 +31,7 @@ export const PageOutline = observer(function PageOutline({
   const {path, document} = openDocument;
   const page = useMemo(() => getPageIdentity(path, document, config), [path, document, config]);
   const edits = usePageEdits(openDocument, page);
-  const {requestRename, requestDelete, dialog} = usePageActions();
+  const {requestRename, requestDelete, toggleFavorite, dialog} = usePageActions();
 
   const revealBlockKey = useLocatedBlockKey(openDocument, revealLocator);
   const locatedZoomKey = useLocatedBlockKey(openDocument, zoomLocator);
@@ -47,6 +47,7 @@ export const PageOutline = observer(function PageOutline({
     <PageHeaderButtons
       page={page}
       openDocument={openDocument}
+      onToggleFavorite={() => toggleFavorite(page)}
       onAddProperty={() => edits.editProperty(null)}
       onSetAllCollapsed={isCollapsed => edits.setAllCollapsed({isCollapsed, zoomBlockKey})}
       onRename={() => requestRename({title: page.title, path})}

@@ -18,7 +18,11 @@ export function usePageLocation({path, title, shouldCreate}) {
     return shouldCreate && !isDate ? graph.pages.createPage(title) : graph.pages.resolvePage(title);
   }
 
-  const {data: page, error, reload} = useIndexQuery(() => (path ? null : resolveTitle()), [title]);
+  const {
+    data: page,
+    error,
+    reload,
+  } = useIndexQuery(() => (path ? null : resolveTitle()), [path, title]);
 
   useEffect(() => {
     if (page?.hasFile) {

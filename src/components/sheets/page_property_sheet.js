@@ -65,6 +65,7 @@ export const PagePropertySheet = observer(function PagePropertySheet({
     <Sheet
       title={property ? 'Edit property' : 'Add property'}
       gestureEnabled={false}
+      headerAlwaysVisible
       closeOnTouchBackdrop={isUnchanged}
       closeOnPressBack={isUnchanged}>
       <TextField

@@ -15,7 +15,7 @@ export function getMarkupText(block) {
 }
 
 /** Replaces each call of a config macro with its template. Expansions are not expanded again. */
-function expandMacros(text, format, macros) {
+export function expandMacros(text, format, macros) {
   if (!text.includes('{{')) {
     return text;
   }

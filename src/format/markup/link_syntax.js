@@ -62,7 +62,8 @@ export function matchOrgLink(text, offset, parseInline) {
   const [link, target, label] = match;
   const end = offset + link.length;
   const source = target.replace(/^file:(?!\/\/)/, '');
-  if (ASSET_PATH.test(source) || (!label && IMAGE_EXTENSION.test(source))) {
+  const isImage = IMAGE_EXTENSION.test(source) && (!label || matchAt(SIZE_SUFFIX, text, end));
+  if (isImage || ASSET_PATH.test(source)) {
     return createAssetMatch(text, end, source, label ?? '');
   }
   const children = label ? parseInline(label) : [createTextNode(target)];

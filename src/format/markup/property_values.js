@@ -1,6 +1,7 @@
 import {getBlockFields} from '../block_fields';
 import {isHiddenProperty, isListProperty, isQuotedValue, splitPropertyValue} from '../properties';
 import {scanPropertyReferences} from '../references';
+import {expandMacros} from './block_markup';
 import {createTextNode} from './nodes';
 import {parseInlineMarkup} from './parse_markup';
 
@@ -32,7 +33,7 @@ export function parsePropertyValue({key, value}, format, config) {
     return [createTextNode(value)];
   }
   if (!isListProperty(key, config)) {
-    return parseInlineMarkup(value, format);
+    return parseInlineMarkup(expandMacros(value, format, config.macros), format);
   }
   const separator = createTextNode(key === 'tags' ? ' ' : ', ');
   return splitPropertyValue(key, value, config)

@@ -1,0 +1,41 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {renderApp} from '../../support/render_app';
+
+const JOURNAL = {'journals/2020_01_01.md': '- [[Rome]]\n'};
+
+async function openRome(files) {
+  const testGraph = await renderApp({files: {...JOURNAL, ...files}});
+  fireEvent.press(await screen.findByRole('link', {name: 'Rome'}));
+  await screen.findByText('Linked references · 1');
+  return testGraph;
+}
+
+test('browsing an existing page writes nothing', async () => {
+  const {graph, graphFiles} = await openRome({'pages/Rome.md': 'tags:: trip\n\n- a'});
+  await act(() => graph.documents.flushAll());
+  expect(graphFiles.listCalledPaths('writeAtomic')).toEqual([]);
+});
+
+test('page properties are in the card and not in the outline', async () => {
+  await openRome({'pages/Rome.md': 'status:: planned\n\nIntro\n- a\n'});
+  expect(screen.getAllByText(/planned/)).toHaveLength(1);
+});
+
+test('a page that cannot be created says so and can be tried again', async () => {
+  const {graphFiles, readFile} = await renderApp({files: JOURNAL});
+  const restoreWrites = graphFiles.failCalls('writeAtomic', {code: 'noSpace'});
+  fireEvent.press(await screen.findByRole('link', {name: 'Rome'}));
+  await screen.findByText('This page could not be opened');
+  restoreWrites();
+  fireEvent.press(screen.getByText('Try again'));
+  await screen.findByText('Linked references · 1');
+  expect(readFile('pages/Rome.md')).toBe('');
+});
+
+test('a page that is deleted outside the app is not created again', async () => {
+  const {graph, graphFiles, readFile} = await openRome({'pages/Rome.md': '- a\n'});
+  graphFiles.remove('Notes/pages/Rome.md');
+  await act(() => graph.rescan());
+  await act(() => graph.index.synchronize());
+  expect(readFile('pages/Rome.md')).toBeNull();
+});
