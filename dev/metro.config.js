@@ -8,13 +8,18 @@ config.watchFolders = ['src', 'node_modules'].map(name => path.join(projectDirec
 config.resolver.blockList.push(/[\\/]dev[\\/]\.data[\\/]/);
 config.transformer.extendsBabelConfigPath = path.join(projectDirectory, 'babel.config.js');
 
-// Files and SQLite are served from Metro's own port.
-config.server.enhanceMiddleware = metroMiddleware => {
+/** Serves files and SQLite from Metro's own port. */
+function addBackend(metroMiddleware) {
   require('./register_babel');
   const {createBackend} = require('./server/backend');
   const {prepareDirectories} = require('./server/directories');
   const directories = prepareDirectories(process.env.DOCUMENTS_DIRECTORY);
   return createBackend(directories).use(metroMiddleware);
-};
+}
+
+// `expo export` builds the middleware too, and must not seed the sample graph.
+if (process.argv.includes('start')) {
+  config.server.enhanceMiddleware = addBackend;
+}
 
 module.exports = config;
