@@ -1,5 +1,5 @@
 import {observable} from 'mobx';
-import {addDisposer, getParent, getRoot, types} from 'mobx-state-tree';
+import {getParent, getRoot, types} from 'mobx-state-tree';
 import pLimit from 'p-limit';
 import {listAgendaSections} from '../database/agenda';
 import {getBlockFields} from '../format/block_fields';
@@ -39,7 +39,6 @@ export const Tasks = types
   }))
   .actions(self => {
     let holdTimer = null;
-    addDisposer(self, () => clearTimeout(holdTimer));
     return {
       holdRows() {
         self.isHoldingRows = true;

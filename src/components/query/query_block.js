@@ -1,12 +1,12 @@
 import {useMemo, useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {getBlockFields} from '../../format/block_fields';
 import {parseClauses} from '../../query/clauses';
 import {readViewOptions} from '../../query/view_options';
 import {createThemedStyles} from '../../theme/theme';
-import {CARD_RADIUS} from '../../theme/tokens';
+import {CARD_RADIUS, MAX_CONTENT_WIDTH} from '../../theme/tokens';
 import {formatCount} from '../../utils/format_count';
 import {useApp, useGraph} from '../app_context';
 import {Icon} from '../common/icon';
@@ -23,6 +23,8 @@ import {listColumnKeys} from './table_columns';
 import {useQueryResults} from './use_query_results';
 
 function QueryResults({results, viewOptions, sortBy, onSort}) {
+  const styles = useStyles();
+  const {width} = useWindowDimensions();
   const {config} = useGraph();
   const targets = useOpenTargets();
   if (results.kind === 'blocks' && !viewOptions.isTable) {
@@ -38,7 +40,19 @@ function QueryResults({results, viewOptions, sortBy, onSort}) {
       onSort={onSort}
     />
   );
-  return isWideTable(columnKeys) ? <HorizontalScroller>{table}</HorizontalScroller> : table;
+  if (!isWideTable(columnKeys)) {
+    return table;
+  }
+  return (
+    <>
+      <HorizontalScroller>{table}</HorizontalScroller>
+      {width < MAX_CONTENT_WIDTH && (
+        <Text variant="metadata" color="secondaryText" style={styles.status}>
+          {`Scroll sideways for all ${columnKeys.length} columns.`}
+        </Text>
+      )}
+    </>
+  );
 }
 
 function getStatusText(results, isIndexComplete) {

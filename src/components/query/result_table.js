@@ -13,12 +13,39 @@ import {getResultProperties} from './table_columns';
 
 const HEADER_HIT_SLOP = {top: 6, bottom: 6};
 const MAX_FITTED_COLUMN_COUNT = 2;
-const SCROLLED_COLUMN_WIDTHS = {main: 164, other: 96};
-const FITTED_COLUMN_FLEX = {main: 5, other: 2};
+const SCROLLED_COLUMN_WIDTHS = {main: 164, long: 190, short: 96};
+const MAX_SHORT_TEXT_LENGTH = 18;
+const FITTED_COLUMN_FLEX = {main: 5, long: 3, short: 2};
 
 /** Reports whether a table with `columnKeys` needs to scroll sideways. */
 export function isWideTable(columnKeys) {
   return columnKeys.length > MAX_FITTED_COLUMN_COUNT;
+}
+
+function getCellText(item, columnKey) {
+  if (columnKey === 'page') {
+    return item.pageTitle ?? item.title;
+  }
+  const property = findLast(getResultProperties(item), {key: columnKey});
+  return property ? getPlainText(property.value, item.format) : '';
+}
+
+function getColumnSize({kind, items}, columnKey) {
+  if (columnKey === (kind === 'blocks' ? 'block' : 'page')) {
+    return 'main';
+  }
+  const isLong = items.some(item => getCellText(item, columnKey).length > MAX_SHORT_TEXT_LENGTH);
+  return isLong ? 'long' : 'short';
+}
+
+function getColumnStyles(results, columnKeys) {
+  return columnKeys
+    .map(columnKey => getColumnSize(results, columnKey))
+    .map(size =>
+      isWideTable(columnKeys)
+        ? {flexGrow: 1, width: SCROLLED_COLUMN_WIDTHS[size]}
+        : {flex: FITTED_COLUMN_FLEX[size]},
+    );
 }
 
 function HeaderCell({columnKey, sortBy, onSort}) {
@@ -53,22 +80,23 @@ function ResultCell({columnKey, kind, item, level, targets}) {
   }
   const isPageCell = columnKey === 'page';
   const isTitle = isPageCell && kind === 'pages';
-  const title = item.pageTitle ?? item.title;
-  const value = findLast(getResultProperties(item), {key: columnKey})?.value;
+  const cellText = getCellText(item, columnKey);
   const text = (
     <Text
       variant={isTitle ? 'body' : 'metadata'}
       color={isTitle && targets ? 'accentText' : 'secondaryText'}
       numberOfLines={2}
       style={!isTitle && styles.cellText}>
-      {isPageCell ? title : value && getPlainText(value, item.format)}
+      {cellText}
     </Text>
   );
-  if (!targets || !(isPageCell || value)) {
+  if (!targets || cellText === '') {
     return <View style={styles.cell}>{text}</View>;
   }
   const openItem = () =>
-    isPageCell || kind === 'pages' ? targets.openTag(title) : targets.openBlock(item);
+    isPageCell || kind === 'pages'
+      ? targets.openTag(getCellText(item, 'page'))
+      : targets.openBlock(item);
   return (
     <Touchable role="link" onPress={openItem} style={styles.cell}>
       {text}
@@ -80,19 +108,15 @@ function ResultCell({columnKey, kind, item, level, targets}) {
  * Query results as a table. `targets`, from `useOpenTargets`, makes its cells interactive, and
  * `onSort(columnKey)` its headers.
  */
-export function ResultTable({results: {kind, items}, columnKeys, targets, sortBy, onSort}) {
+export function ResultTable({results, columnKeys, targets, sortBy, onSort}) {
   const styles = useStyles();
-  const getColumnStyle = columnKey => {
-    const size = columnKey === (kind === 'blocks' ? 'block' : 'page') ? 'main' : 'other';
-    return isWideTable(columnKeys)
-      ? {flexGrow: 1, width: SCROLLED_COLUMN_WIDTHS[size]}
-      : {flex: FITTED_COLUMN_FLEX[size]};
-  };
+  const {kind, items} = results;
+  const columnStyles = getColumnStyles(results, columnKeys);
   return (
     <View role="table">
       <View role="row" style={styles.row}>
-        {columnKeys.map(columnKey => (
-          <View key={columnKey} role="columnheader" style={getColumnStyle(columnKey)}>
+        {columnKeys.map((columnKey, index) => (
+          <View key={columnKey} role="columnheader" style={columnStyles[index]}>
             <HeaderCell columnKey={columnKey} sortBy={sortBy} onSort={onSort} />
           </View>
         ))}
@@ -102,8 +126,8 @@ export function ResultTable({results: {kind, items}, columnKeys, targets, sortBy
           key={kind === 'blocks' ? `${item.position}:${item.path}` : item.key}
           role="row"
           style={[styles.row, styles.separatedRow]}>
-          {columnKeys.map(columnKey => (
-            <View key={columnKey} role="cell" style={getColumnStyle(columnKey)}>
+          {columnKeys.map((columnKey, index) => (
+            <View key={columnKey} role="cell" style={columnStyles[index]}>
               <ResultCell
                 columnKey={columnKey}
                 kind={kind}
