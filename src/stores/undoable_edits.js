@@ -22,17 +22,35 @@ function locateSelection({changes, selectionAfter}) {
     : {path: changes[0].path, selection: null};
 }
 
-function applyChanges(openDocuments, changes) {
-  changes.forEach(({after}, index) => openDocuments[index].setRevision(after));
-  openDocuments.slice(1).forEach((source, index) => {
-    source.waitForDestination(openDocuments[index]);
-    source.flush();
-  });
-}
-
 /** Creates the functions that apply, undo and redo edits. `onStaleStep` reports a refused undo. */
 export function createUndoableEdits({registry, undoStack, onStaleStep}) {
   const queue = createKeyedQueue();
+
+  /**
+   * Stores each page's text after a move, destination first and in the order of the moves, before
+   * either page is saved. A termination at any point then leaves every block in at least one page,
+   * even when blocks moved both ways.
+   */
+  function saveMove(openDocuments) {
+    openDocuments
+      .slice(1)
+      .forEach((source, index) => source.waitForDestination(openDocuments[index]));
+    const unsavedEdits = openDocuments.map(openDocument => openDocument.getUnsavedEdit());
+    const moveStored = queue.enqueue('move', async () => {
+      for (const [index, openDocument] of openDocuments.entries()) {
+        await openDocument.storeUnsavedEdit(unsavedEdits[index]);
+      }
+    });
+    openDocuments.forEach(openDocument => openDocument.waitForMove(moveStored));
+    openDocuments.forEach(openDocument => openDocument.flush());
+  }
+
+  function applyChanges(openDocuments, changes) {
+    changes.forEach(({after}, index) => openDocuments[index].setRevision(after));
+    if (openDocuments.length > 1) {
+      saveMove(openDocuments);
+    }
+  }
 
   /**
    * Applies `edits`, `[{openDocument, document}]`, as one undo step and returns that step. Each file

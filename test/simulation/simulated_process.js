@@ -13,6 +13,12 @@ const GATED_METHODS = [
   'delete',
 ];
 
+// Saving must not depend on the index, and without it the steps go to the write path.
+const UNAVAILABLE_DATABASES = {
+  open: () => Promise.reject(new Error('The simulation has no database')),
+  delete: async () => {},
+};
+
 /**
  * Starts the real stores over `graphFiles` and `privateFiles`. Each file call waits in
  * `pendingCalls` until the scheduler completes or fails it. After `terminate`, none has an effect.
@@ -52,7 +58,11 @@ export function startProcess({graphFiles, privateFiles}) {
   }
 
   const app = createAppStore(
-    createServices({graphFiles: gateFiles(graphFiles), privateFiles: gateFiles(privateFiles)}),
+    createServices({
+      graphFiles: gateFiles(graphFiles),
+      privateFiles: gateFiles(privateFiles),
+      databases: UNAVAILABLE_DATABASES,
+    }),
   );
   // A failed call can abort the start; the schedule then continues with a later process.
   const started = app

@@ -1,4 +1,5 @@
 import debounce from 'lodash/debounce';
+import noop from 'lodash/noop';
 import {reaction, when} from 'mobx';
 import {getEnv} from 'mobx-state-tree';
 
@@ -33,6 +34,7 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
     const scheduleSave = debounce(() => self.flush(), SAVE_DELAY_MS, {maxWait: MAX_SAVE_DELAY_MS});
     const scheduleRetry = debounce(() => self.flush(), RETRY_DELAY_MS);
     let loadPromise;
+    let lastMoveStored = null;
     let isClosed = false;
 
     async function load() {
@@ -53,19 +55,20 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
       }
     }
 
-    /** Saves the destinations first, and again if more blocks move before this file's turn. */
-    async function saveAfterDestinations() {
-      const {destinations} = self;
-      await Promise.all(destinations.map(destination => destination.flush()));
+    /** Saves after the latest move is stored and its destinations are tried, also one made meanwhile. */
+    async function saveAfterMoves() {
+      const awaitedMove = lastMoveStored;
+      await awaitedMove;
+      await Promise.all(self.destinations.map(destination => destination.flush()));
       const hasRun = await enqueue(async () => {
-        if (self.destinations !== destinations) {
+        if (lastMoveStored !== awaitedMove) {
           return false;
         }
         await self.writeFile();
         return true;
       });
       if (!hasRun) {
-        await saveAfterDestinations();
+        await saveAfterMoves();
       }
     }
 
@@ -91,7 +94,7 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
       async flush() {
         scheduleSave.cancel();
         scheduleRetry.cancel();
-        await saveAfterDestinations();
+        await saveAfterMoves();
         if (self.saveError && !isClosed) {
           scheduleRetry();
         }
@@ -112,10 +115,19 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
       keepTheirs: () => resolveConflict(({theirs}) => theirs),
       keepBoth: () => resolveConflict(texts => mergeTexts(texts, self.document.format)),
 
+      /** Stores `unsavedEdit` for the next start. After a failure, only write order protects a move. */
+      storeUnsavedEdit: unsavedEdit =>
+        enqueue(() => self.storeUnsavedRecord(unsavedEdit)).catch(noop),
+
+      /** Holds saves back until the promise `moveStored` resolves. */
+      waitForMove(moveStored) {
+        lastMoveStored = moveStored;
+      },
+
       /** Holds this document's writes back until `destination` is saved. */
       waitForDestination(destination) {
         if (destination.isWaitingFor(self)) {
-          // Blocks moved both ways. One file must go first, and the other's edit is stored.
+          // Blocks moved both ways. One file must go first; the stored moves protect the other.
           destination.setDestinations([]);
         }
         self.destinations = [...self.destinations, destination];

@@ -40,6 +40,12 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
     get hasUnsavedEdits() {
       return self.savedEditCount !== self.editCount;
     },
+
+    /** Returns the record from which the next start can resume the edit that gave `text`. */
+    getUnsavedEdit(text = self.getPendingText()) {
+      const destinationPaths = self.destinations.map(destination => destination.path);
+      return {path: self.path, baseText: self.baseFile.text, text, destinationPaths};
+    },
   }))
   .actions(self => {
     const {path} = self;
@@ -116,9 +122,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
       }
     });
 
-    async function storeUnsavedRecord(text) {
-      const destinationPaths = self.destinations.map(destination => destination.path);
-      const unsavedEdit = {path, baseText: self.baseFile.text, text, destinationPaths};
+    async function storeUnsavedRecord(unsavedEdit) {
       if (!isEqual(unsavedEdit, storedEdit)) {
         await writeUnsavedEdit(privateFiles, unsavedEdit);
         storedEdit = unsavedEdit;
@@ -133,6 +137,8 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
     }
 
     return {
+      storeUnsavedRecord,
+
       /** Resumes an edit that the previous run of the app could not write. */
       restoreUnsavedEdit(unsavedEdit) {
         self.loadText(unsavedEdit.text);
@@ -174,7 +180,9 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
         }
         const isSaved = self.savedEditCount >= editCount;
         // After a failure here the edit is still in memory, and the next save repeats this.
-        yield (isSaved ? removeUnsavedRecord() : storeUnsavedRecord(text)).catch(noop);
+        yield (
+          isSaved ? removeUnsavedRecord() : storeUnsavedRecord(self.getUnsavedEdit(text))
+        ).catch(noop);
         if (isChanged) {
           yield editRun.storeEditedText(text);
         }

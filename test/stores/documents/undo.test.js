@@ -138,6 +138,17 @@ describe('a move across pages', () => {
     expect(readBoth()).toEqual(['- b\n', '* a\n* x\n']);
   });
 
+  test('in both directions is completed after a failed write and a restart', async () => {
+    const testPages = await openTwoPages('- a\n', '* x\n');
+    const {documents, page, other} = testPages;
+    const allowWrites = testPages.failWrites(OTHER_PATH);
+    moveFirstBlock(documents, other, page);
+    moveFirstBlock(documents, page, other);
+    moveFirstBlock(documents, page, other);
+    await restartApp(testPages, allowWrites);
+    expect(testPages.readBoth()).toEqual(['', '* a\n* x\n']);
+  });
+
   test('in both directions before a save does not deadlock', async () => {
     const {documents, page, other} = await openTwoPages();
     moveFirstBlock(documents, page, other);
