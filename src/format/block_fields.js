@@ -59,11 +59,7 @@ function addLayoutFields(fields, block, head) {
   const {lines, kinds, properties, scheduled, deadline} = parseLayout(fields.content, block);
   const displayLines = lines.filter((_, index) => isDisplayedKind(kinds[index]));
   const headLength = isDisplayedKind(kinds[0]) ? head.length : 0;
-  fields.displayText = displayLines
-    .join('\n')
-    .slice(headLength)
-    .replace(/^\s*\n/, '')
-    .trimEnd();
+  fields.displayText = displayLines.join('\n').slice(headLength).trim();
   fields.scheduled = scheduled;
   fields.deadline = deadline;
   if (properties.length === 0) {

@@ -1,23 +1,27 @@
-import memoize from 'lodash/memoize';
-
 import {LINE_ENDING, getLengthBeforeEnding, hasLineEnding} from './line_endings';
-import {getSyntax, readBlockPrefix} from './syntax';
+import {countLeadingCharacters, getSyntax, readBlockPrefix} from './syntax';
 
 // Converts between a block's source and its content: the text without the bullet, the
 // continuation indent, carriage returns and the final line ending.
 
 const BARE_HEADING = /^#+(?:[ \t]|$)/;
 
-const getContinuationPattern = memoize(
-  width => new RegExp(`(?:${LINE_ENDING.source})[ \\t]{0,${width}}`, 'g'),
-);
+/** Joins `lines` with LF, less up to `width` indent characters of each line after the first. */
+function removeIndents(lines, width) {
+  const texts = lines.map((line, index) =>
+    index === 0 ? line : line.slice(Math.min(countLeadingCharacters(line, ' \t'), width)),
+  );
+  return texts.join('\n');
+}
 
 export function getBlockContent(block) {
   const {prefix, continuationIndent} = readBlockPrefix(block);
   const text = block.source.slice(prefix.length, getLengthBeforeEnding(block.source));
-  return text.includes('\n') || text.includes('\r')
-    ? text.replace(getContinuationPattern(continuationIndent.length), '\n')
-    : text;
+  if (text.includes('\r')) {
+    return removeIndents(text.split(LINE_ENDING), continuationIndent.length);
+  }
+  const isIndented = continuationIndent !== '' && text.includes('\n');
+  return isIndented ? removeIndents(text.split('\n'), continuationIndent.length) : text;
 }
 
 /** Returns `{prefix, text, ending}` for each line; their concatenation is the block's source. */

@@ -41,6 +41,7 @@ const TOKENS = {
 const PATTERN_PART = /'[^']+'|do|([A-Za-z])\1*|[^]/g;
 const UNSUPPORTED_PART = /^(?:[A-Za-z]+|')$/;
 
+const unquoteLiteral = part => (part[0] === "'" ? part.slice(1, -1) : part);
 const padNumber = number => (number < 10 ? `0${number}` : `${number}`);
 
 /** Returns `yyyy-MM-dd`, or null when the calendar has no such day. `month` starts at 1. */
@@ -70,10 +71,10 @@ const compilePattern = memoize(pattern => {
   }
   const hasSeparator = parts.some(part => !TOKENS[part]);
   const source = parts
-    .map(part => TOKENS[part]?.source ?? escapeRegExp(part.replace(/'/g, '')))
+    .map(part => TOKENS[part]?.source ?? escapeRegExp(unquoteLiteral(part)))
     .join('');
   const exactSource = hasSeparator ? source : source.replace(/\\d\?/g, '\\d');
-  return {expression: new RegExp(`^${exactSource}$`, 'i'), fieldTokens};
+  return {expression: new RegExp(`^${exactSource}$`, 'i'), fieldTokens, parts};
 });
 
 /** Whether `pattern` has a year, a month and a day, and only supported tokens. */
@@ -95,11 +96,24 @@ export function parseDate(text, pattern) {
   return createDateString(values.year, values.month, values.day);
 }
 
-/** Formats a `yyyy-MM-dd` date in `pattern`, with English names. */
-export const formatDate = memoize(
-  (date, pattern) => {
-    const [year, month, day] = date.split('-').map(Number);
-    return format(new Date(year, month - 1, day, 12), normalizePattern(pattern));
-  },
-  (date, pattern) => date + pattern,
+// date-fns formats each value of a token once: a graph has thousands of journals, but 12 months.
+const formatToken = memoize(
+  (token, value, year, month, day) => format(new Date(year, month - 1, day, 12), token),
+  (token, value) => token + value,
 );
+
+/** Formats a `yyyy-MM-dd` date in a valid `pattern`, with English names. */
+export function formatDate(date, pattern) {
+  const year = Number(date.slice(0, 4));
+  const month = Number(date.slice(5, 7));
+  const day = Number(date.slice(8));
+  const values = {year, month, day};
+  const texts = compilePattern(pattern).parts.map(part => {
+    if (!TOKENS[part]) {
+      return unquoteLiteral(part);
+    }
+    // A weekday has no field, and depends on the whole date.
+    return formatToken(part, values[TOKENS[part].field] ?? date, year, month, day);
+  });
+  return texts.join('');
+}

@@ -8,10 +8,8 @@ export function hasLineEnding(text) {
 
 /** Returns the length of `text` without its final line ending. */
 export function getLengthBeforeEnding(text) {
-  if (!hasLineEnding(text)) {
-    return text.length;
-  }
-  return text.length - (text.endsWith('\r\n') ? 2 : 1);
+  const length = text[text.length - 1] === '\n' ? text.length - 1 : text.length;
+  return text[length - 1] === '\r' ? length - 1 : length;
 }
 
 /** Returns the first line ending of `text`, or null when it has one line. */

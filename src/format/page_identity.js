@@ -9,6 +9,7 @@ import {scanPropertyReferences} from './references';
 export {getPageKey} from './page_keys';
 
 const CONTENTS_PATH = /^pages\/contents\.[^./]+$/;
+const TITLE_KEY = /title:/i;
 const DIRECTIVE_LINE = /[\r\n][ \t]*#\+[^\s:]+:/;
 
 function mayHoldBodyDirective({isPreamble, source}) {
@@ -29,10 +30,14 @@ function findBodyDirectives(block) {
 /** Returns the property that sets the page's title, with the `block` that holds it, or null. */
 export function findTitleProperty({blocks}) {
   const preamble = blocks[0]?.isPreamble ? blocks[0] : null;
-  const layout = preamble && parseLayout(getBlockFields(preamble).content, preamble);
+  const bodyDirectiveBlocks = blocks.filter(mayHoldBodyDirective);
+  if (bodyDirectiveBlocks.length === 0 && !(preamble && TITLE_KEY.test(preamble.source))) {
+    return null;
+  }
+  const layout = preamble && parseLayout(getBlockContent(preamble), preamble);
   const leading = (layout?.properties ?? []).map(property => ({...property, block: preamble}));
   const directives = leading.filter(({form}) => form === 'directive' || form === 'frontMatter');
-  blocks.filter(mayHoldBodyDirective).forEach(block => {
+  bodyDirectiveBlocks.forEach(block => {
     findBodyDirectives(block).forEach(property => directives.push({...property, block}));
   });
 

@@ -31,7 +31,7 @@ const MARKDOWN_LINK = new RegExp(
 
 const ASSET_PATH = /^[./]*(?:assets|draws)\//;
 const ORG_EXTERNAL_TARGET = /^(?:[a-z][a-z0-9+.-]*:\/\/|(?:file|mailto|tel):|\.{1,2}\/)/i;
-const PAGE_FILE_PATH = /^(?![a-z][a-z0-9+.-]*:\/\/).*\.(?:md|markdown|org)$/i;
+const PAGE_FILE_PATH = /^(?![a-z][a-z0-9+.-]*:\/\/|mailto:|www\.).*\.(?:md|markdown|org)$/i;
 
 export function matchAt(pattern, text, offset) {
   pattern.lastIndex = offset;

@@ -64,7 +64,8 @@ function addPageReference(references, kind, title, config) {
 }
 
 function addSpans(references, spans, format, config) {
-  spans.forEach(span => {
+  for (let index = 0; index < spans.length; index++) {
+    const span = spans[index];
     if (span.kind === 'block') {
       addReference(references, 'block', span.target, span.target);
     } else if (span.kind !== 'macro') {
@@ -73,7 +74,7 @@ function addSpans(references, spans, format, config) {
     } else if (span.name === 'embed') {
       addSpans(references, scanReferences(span.target, format), format, config);
     }
-  });
+  }
 }
 
 /** Returns the `{kind, target, title}` that the value of `property` references directly. */

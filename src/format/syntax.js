@@ -15,7 +15,7 @@ function createBoundaryPattern(blockStart, regionOpeners) {
 const NO_PREFIX = {prefix: '', indent: '', continuationIndent: '', hasBullet: false};
 
 /** Returns the length of the run of `characters` that starts `text`. */
-function countLeadingCharacters(text, characters) {
+export function countLeadingCharacters(text, characters) {
   let length = 0;
   while (length < text.length && characters.includes(text[length])) {
     length += 1;

@@ -40,7 +40,7 @@ export function parseTimestamp(text) {
 /** Formats a timestamp with the English weekday, which desktop Logseq requires. */
 export function formatTimestamp({date, time, endTime, repeater, warning}) {
   const timeRange = time && endTime ? `${time}-${endTime}` : time;
-  const words = [date, formatDate(date, 'EEE'), timeRange, repeater, warning];
+  const words = [formatDate(date, 'yyyy-MM-dd EEE'), timeRange, repeater, warning];
   return `<${words.filter(Boolean).join(' ')}>`;
 }
 

@@ -1,4 +1,4 @@
-import {findPageFile, isPathTaken} from '../database/page_lookup';
+import {findPageFile, isPathTaken, listNamespacePages} from '../database/page_lookup';
 import {
   listBlocksWithUnindexedNames,
   listPagesWithNestedTitle,
@@ -14,15 +14,14 @@ import {getConflictOriginalPath, getPathKey, isPagePath} from '../storage/graph_
 
 /** Resolves with the `page` called `title` and the `relatedPages` whose titles may depend on it. */
 export async function findRenameScope({index, config}, title) {
-  await index.waitUntilSettled();
   const pageKey = getPageKey(title, config);
-  const file = await index.read(findPageFile, pageKey);
+  const file = await index.readSettled(findPageFile, pageKey);
   const hasFile = Boolean(file) && !file.isAlias;
   return {
     page: {title: (hasFile && file.title) || title, path: hasFile ? file.path : null},
     relatedPages: [
-      ...(await index.listNamespacePages(pageKey)),
-      ...(await index.read(listPagesWithNestedTitle, pageKey)),
+      ...(await index.readSettled(listNamespacePages, pageKey)),
+      ...(await index.readSettled(listPagesWithNestedTitle, pageKey)),
     ],
   };
 }
@@ -32,7 +31,7 @@ export async function listMentioningPaths({index, config}, pages) {
   const {rewriteBlock} = createRewriter(pages, config);
   const pageKeys = pages.map(page => getPageKey(page.oldTitle, config));
   const referencingPaths = await index.listReferencingPaths(pageKeys);
-  const blocks = await index.read(listBlocksWithUnindexedNames);
+  const blocks = await index.readSettled(listBlocksWithUnindexedNames);
   const otherPaths = blocks.filter(block => rewriteBlock(block) !== block).map(block => block.path);
   return [...new Set([...referencingPaths, ...otherPaths])];
 }
@@ -41,7 +40,7 @@ async function isNewPathTaken({index, files}, {oldPath, newPath}) {
   if (getPathKey(newPath) === getPathKey(oldPath)) {
     return newPath !== oldPath && index.problems.some(problem => problem.path === newPath);
   }
-  return (await index.read(isPathTaken, newPath)) || (await files.stat(newPath)) !== null;
+  return (await index.readSettled(isPathTaken, newPath)) || (await files.stat(newPath)) !== null;
 }
 
 async function findPageError(graph, page, rewriter) {
@@ -54,7 +53,7 @@ async function findPageError(graph, page, rewriter) {
   if (parseJournalTitle(newTitle, config)) {
     return 'A date is the name of a journal';
   }
-  const otherFile = await index.read(findPageFile, getPageKey(newTitle, config));
+  const otherFile = await index.readSettled(findPageFile, getPageKey(newTitle, config));
   if (
     (otherFile && otherFile.path !== oldPath) ||
     (newPath && (await isNewPathTaken(graph, page)))

@@ -44,6 +44,7 @@ describe('scanReferences', () => {
     ['markdown', '**#a [[b]]** snake_case #c_d', ['b', 'c_d']],
     ['markdown', `[x]([[Rome]]) [y](((${ID})))`, ['Rome', ID]],
     ['markdown', '[Rome](../pages/x.md) [#1](https://example.com/a.md)', ['Rome']],
+    ['markdown', '[call](mailto:ana@example.org) [site](www.example.org)', []],
     ['org', 'a=b #c d=e\n# [[comment]]\n: [[verbatim]]', ['c']],
     ['org', '~[[a]]~ =#b= [[c]]', ['c']],
     ['org', `[[Rome][x]] [[((${ID}))][y]] [[id:${ID}][z]]`, ['Rome', ID, ID]],

@@ -55,8 +55,8 @@ function rewriteContent(block, context) {
 
 /**
  * Creates the functions that apply a rename to text. Applying one twice changes nothing more.
- * @param pages `{oldTitle, newTitle, newPath}` of each renamed page. The first is the page that the
- *   user renamed; every other old title contains its old title.
+ * @param pages `{oldTitle, newTitle, oldPath, newPath}` of each renamed page. The first is the page
+ *   that the user renamed; every other old title contains its old title.
  */
 export function createRewriter(pages, config) {
   const pagesByKey = new Map(pages.map(page => [getPageKey(page.oldTitle, config), page]));

@@ -6,7 +6,7 @@ import {findNestedReferences} from '../reference_scanner';
 import {findHeadlineTags, matchReferenceAt, scanReferences} from '../references';
 
 // `context` is `{format, config, pagesByKey}`, where `pagesByKey` maps the old page key of each
-// renamed page to its `{newTitle, newPath}`.
+// renamed page to its `{newTitle, oldPath, newPath}`.
 
 const QUERY_TOKEN = new RegExp(`\\(\\s*([\\w-]+)|"[^"]*"|#?${PAGE_SOURCE}|[^\\s()[\\]"]+`, 'g');
 const PAGE_NAME_OPERATORS = ['page', 'page-tags', 'namespace'];
@@ -86,8 +86,13 @@ function listSpanEdits(span, context) {
     );
   }
   const edits = [createEdit(targetStart, target, formatTarget(span, page.newTitle))];
-  if (span.path && page.newPath) {
-    const path = span.path.replace(LINKED_FILE_NAME, () => splitPagePath(page.newPath).name);
+  if (span.path && page.oldPath) {
+    const {name} = splitPagePath(page.oldPath);
+    const path = span.path.replace(LINKED_FILE_NAME, linkedName =>
+      linkedName.toLowerCase() === name.toLowerCase()
+        ? splitPagePath(page.newPath).name
+        : linkedName,
+    );
     edits.push(createEdit(span.pathStart, span.path, path));
   }
   return edits;

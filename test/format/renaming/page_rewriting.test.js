@@ -9,7 +9,12 @@ import {anyTextArbitrary, formatArbitrary} from '../support/arbitrary_text';
 const CONFIG = parseConfig(null);
 
 function rewritePage(text, format, {oldTitle = 'Old', newTitle = 'New name'} = {}) {
-  const page = {oldTitle, newTitle, newPath: `pages/${newTitle}.md`};
+  const page = {
+    oldTitle,
+    newTitle,
+    oldPath: `pages/${oldTitle}.md`,
+    newPath: `pages/${newTitle}.md`,
+  };
   return createRewriter([page], CONFIG).rewritePage(text, format);
 }
 
@@ -18,6 +23,7 @@ describe('in Markdown', () => {
     ['- [[OLD]] #old, #[[Old]]', '- [[New name]] #[[New name]], #[[New name]]'],
     ['- [Old]([[Old]]) {{embed [[old]] }}', '- [Old]([[New name]]) {{embed [[New name]] }}'],
     ['- [Old](../pages/Old.md)', '- [New name](../pages/New name.md)'],
+    ['- [Old](../pages/other.md)', '- [New name](../pages/other.md)'],
     ['- [[About [[Old]]]]', '- [[About [[New name]]]]'],
     ['tags::  a,Old , #old\r\n', 'tags::  a,New name , #[[New name]]\r\n'],
     ['---\ntitle: old\n---\n', '---\ntitle: New name\n---\n'],
