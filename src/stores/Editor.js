@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {getParent} from 'mobx-state-tree';
 import {indentBlocks} from '../outline/indent_blocks';
 import {mergeWithPrevious} from '../outline/merge_with_previous';
@@ -103,6 +104,11 @@ export const Editor = EditorUndo.named('Editor').actions(self => {
       const result = command(openDocument.document, selection, {zoomBlockKey, ...options});
       if (!result) {
         return null;
+      }
+      if (result.document === openDocument.document) {
+        // Only the caret moved, as onto a trailing blank line, which no file stores.
+        self.showSelection(openDocument, result.selection, mode);
+        return {...result, undo: noop};
       }
       const edit = applyEdit([{openDocument, document: result.document}], {
         selectionBefore: selection,

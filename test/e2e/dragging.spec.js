@@ -1,5 +1,6 @@
 import {
   dragBlock,
+  editBlock,
   expectFile,
   getBlock,
   liftBlock,
@@ -30,6 +31,17 @@ test('a block can be dragged again after a refused drop on its descendant', asyn
   await dragBlock(page, 'one', {below: 'child', offsetX: 50});
   await dragBlock(page, 'one', {below: 'two'});
   await expectFile(preview, TODAY).toBe('- two\n- one\n\t- child\n\t- last\n');
+});
+
+test('a sideways drag changes only the depth, and the block can then be edited', async ({
+  page,
+  preview,
+}) => {
+  await preview.open({files: {[TODAY]: '- one\n- two\n'}});
+  await dragBlock(page, 'two', {below: 'one', offsetX: 30});
+  await editBlock(page, 'two');
+  await page.keyboard.type('!');
+  await expectFile(preview, TODAY).toBe('- one\n\t- two!\n');
 });
 
 test('a drag to another day rewrites both files', async ({page, preview}) => {
@@ -63,7 +75,7 @@ test('holding a block at the bottom edge scrolls to later rows', async ({page, p
 test('swiped and tapped blocks are indented together', async ({page, preview}) => {
   await preview.open({files: {[TODAY]: '- one\n- two\n- three\n- four\n'}});
   await swipeBlock(page, 'two');
-  await getBlock(page, 'three').click({delay: 150});
+  await getBlock(page, 'three').click();
   await page.getByRole('button', {name: 'Indent', exact: true}).click();
   await expectFile(preview, TODAY).toBe('- one\n\t- two\n\t- three\n- four\n');
 });

@@ -6,6 +6,16 @@ const ORG_CONFIG = {'logseq/config.edn': '{:preferred-format :org}\n'};
 
 const getHeaderUndo = page => page.getByRole('button', {name: 'Undo'}).first();
 
+async function expectInputAboveToolbar(page) {
+  const toolbarBox = await page.getByRole('button', {name: 'Outdent'}).boundingBox();
+  await expect
+    .poll(async () => {
+      const {y, height} = await getInput(page).boundingBox();
+      return y + height;
+    })
+    .toBeLessThan(toolbarBox.y);
+}
+
 test('typing in an empty Today writes its journal file', async ({page, preview}) => {
   await preview.open({files: {}});
   await page.getByLabel('Add a block').click();
@@ -116,11 +126,15 @@ test('the caret stays above the toolbar while blocks are added', async ({page, p
   await preview.open({files: {}});
   await page.getByLabel('Add a block').click();
   await page.keyboard.type('line\n'.repeat(30));
-  const toolbarBox = await page.getByRole('button', {name: 'Outdent'}).boundingBox();
-  await expect
-    .poll(async () => {
-      const {y, height} = await getInput(page).boundingBox();
-      return y + height;
-    })
-    .toBeLessThan(toolbarBox.y);
+  await expectInputAboveToolbar(page);
+});
+
+test('the caret stays above the toolbar as one block grows past the screen', async ({
+  page,
+  preview,
+}) => {
+  await preview.open({files: {[TODAY]: '- one\n'}});
+  await editBlock(page, 'one');
+  await page.keyboard.insertText('\nline'.repeat(40));
+  await expectInputAboveToolbar(page);
 });

@@ -1,6 +1,7 @@
 import {parseDocument, printDocument} from '../../src/format/document';
 import {deleteBlocks} from '../../src/outline/delete_blocks';
 import {indentBlocks} from '../../src/outline/indent_blocks';
+import {insertLineBreak} from '../../src/outline/insert_line_break';
 import {openTestEditor} from '../support/open_test_editor';
 
 const PATH = 'pages/a.md';
@@ -62,6 +63,14 @@ describe('typing', () => {
     typeText('end');
     expect(await readSavedFile()).toBe('- the\n- end\n');
   });
+});
+
+test('a command that only moves the caret adds no undo step', async () => {
+  const {graph, editor, editBlock} = await openText('- a\n');
+  editBlock('a');
+  editor.runCommand(insertLineBreak);
+  expect(editor.text).toBe('a\n');
+  expect(graph.documents.canUndo).toBe(false);
 });
 
 describe('an added block', () => {

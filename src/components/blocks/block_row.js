@@ -55,7 +55,7 @@ function useBlockState(blockKey) {
 export const BlockRow = observer(function BlockRow({row, isLifted}) {
   const {openDocument, block, depth} = row;
   const styles = useStyles();
-  const {reveal, drag, actionContext} = useOutline();
+  const {reveal, actionContext} = useOutline();
   const {editor, zoomToBlock} = actionContext;
   const state = useBlockState(block.key);
   const outlineWidth = useOutlineWidth();
@@ -70,13 +70,11 @@ export const BlockRow = observer(function BlockRow({row, isLifted}) {
   );
 
   function handlePress() {
-    if (!drag.isHandlingTouch) {
-      performRowAction(actionContext, row, isSelecting ? 'select' : 'edit');
-    }
+    performRowAction(actionContext, row, isSelecting ? 'select' : 'edit');
   }
 
   function handleBulletPress() {
-    if (isSelecting || drag.isHandlingTouch) {
+    if (isSelecting) {
       handlePress();
       return;
     }

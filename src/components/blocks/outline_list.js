@@ -2,6 +2,7 @@ import {useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RefreshControl} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
+import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {CONTENT_COLUMN} from '../../theme/tokens';
 import {useRescanControl} from '../hooks/use_rescan_control';
@@ -52,13 +53,15 @@ export const OutlineList = observer(function OutlineList({
     [rowLayouts, reveal, drag, actionContext],
   );
 
+  // A screen in the background does not follow the editor.
+  const anchorKey = useIsFocused() ? editor.anchorKey : null;
   // Undo can put the caret under a collapsed block, which is then displayed open.
   const expandedKeys = new Set([
     ...reveal.expandedKeys,
-    ...findCollapsedAncestorKeys(sections, editor.anchorKey),
+    ...findCollapsedAncestorKeys(sections, anchorKey),
   ]);
   const rows = [
-    ...createOutlineRows(sections, {expandedKeys, editedBlockKey: editor.anchorKey}),
+    ...createOutlineRows(sections, {expandedKeys, editedBlockKey: anchorKey}),
     ...trailingRows.map(row => ({
       type: 'trailing',
       key: `trailing:${row.key}`,
@@ -67,7 +70,7 @@ export const OutlineList = observer(function OutlineList({
   ];
   rowLayouts.setRows(rows);
 
-  const selectedRowIndex = findBlockRowIndex(rows, editor.anchorKey);
+  const selectedRowIndex = findBlockRowIndex(rows, anchorKey);
   const isEditing = useEditorLifecycle(sections, selectedRowIndex !== -1);
   const {dock, coveredHeight} = useToolbarDock(isEditing);
   // The list's scroll view comes from gesture-handler, and yields only to that library's control.
@@ -94,9 +97,10 @@ export const OutlineList = observer(function OutlineList({
         <DraggableList
           ref={listRef}
           testID="outline"
-          data={rows}
+          rows={rows}
           renderRow={renderRow}
           getItemLayout={rowLayouts.getItemLayout}
+          strictMode
           initialScrollIndex={initialScrollIndex}
           initialNumToRender={INITIAL_ROW_COUNT}
           maintainVisibleContentPosition={revealBlockKey == null ? undefined : STEADY_POSITION}

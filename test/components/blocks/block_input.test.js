@@ -167,6 +167,13 @@ test('a keystroke that arrives before the paired brackets goes between them', as
   expect(getInput()).toHaveDisplayValue('[[K]]');
 });
 
+test('full-width parentheses are left as typed', async () => {
+  await renderJournal('-\n');
+  pressBlock(0);
+  ['（', '（注', '（注）'].forEach(text => sendText(text));
+  expect(getInput()).toHaveDisplayValue('（注）');
+});
+
 test('an inserted tab character indents and leaves the text', async () => {
   const {readJournal} = await renderJournal('- a\n- b\n');
   pressBlock(1);

@@ -82,6 +82,16 @@ test('a swipe selects a block, and taps then select more', async () => {
   expect(await readJournal()).toBe('- a\n\t- b\n\t- c\n\t- d\n');
 });
 
+test('Undo after deleting a subtree restores its bytes', async () => {
+  const text = '- a\r\n- b\r\n   - child\r\n\r\n- c';
+  const {readJournal} = await renderJournal(text);
+  performAction(1, 'delete');
+  expect(await readJournal()).toBe('- a\r\n- c');
+  fireEvent.press(screen.getByText('Undo'));
+  await advanceTime(100);
+  expect(await readJournal()).toBe(text);
+});
+
 test.each([
   ['indent', '- a\n\t- b\n'],
   ['moveUp', '- b\n- a\n'],

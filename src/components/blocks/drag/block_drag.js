@@ -2,8 +2,6 @@ import {makeAutoObservable, observableRef} from 'mobx';
 import {getSelectedSubtrees} from '../../../outline/selection';
 import {findDropTarget, getDropPosition, isDraggableRow} from './drop_target';
 
-// A press that the lifted finger also completes arrives within this time.
-const RELEASE_TIMEOUT_MS = 100;
 const NO_KEYS = new Set();
 
 /** The state of the drag and swipe gestures of one outline. Offsets are in the list's content. */
@@ -13,8 +11,6 @@ export class BlockDrag {
   /** The dragged blocks and their descendants. */
   blockKeys = NO_KEYS;
   target = null;
-  /** True while a gesture owns the touch, which is then no press. */
-  isHandlingTouch = false;
 
   constructor({editor, notices, rowLayouts}) {
     this.editor = editor;
@@ -26,7 +22,6 @@ export class BlockDrag {
         editor: false,
         notices: false,
         rowLayouts: false,
-        isHandlingTouch: false,
         selectedKeys: false,
         row: observableRef,
         blockKeys: observableRef,
@@ -55,7 +50,6 @@ export class BlockDrag {
     const subtrees = getSelectedSubtrees(openDocument.document, {blockKeys: this.selectedKeys});
     this.blockKeys = new Set(subtrees.map(({key}) => key));
     this.row = row;
-    this.isHandlingTouch = true;
     return row;
   }
 
@@ -80,7 +74,6 @@ export class BlockDrag {
     this.row = null;
     this.blockKeys = NO_KEYS;
     this.target = null;
-    this.releaseTouch();
   }
 
   moveBlocks() {
@@ -96,15 +89,10 @@ export class BlockDrag {
   }
 
   /** Selects or deselects the block at `offsetY`. */
-  beginSwipe(offsetY) {
+  toggleSelectionAt(offsetY) {
     const row = this.findRowAt(offsetY);
     if (isDraggableRow(row)) {
-      this.isHandlingTouch = true;
       this.editor.toggleBlockSelection(row.openDocument, row.block.key);
     }
-  }
-
-  releaseTouch() {
-    setTimeout(() => (this.isHandlingTouch = false), RELEASE_TIMEOUT_MS);
   }
 }

@@ -15,6 +15,8 @@ const UNREACHABLE_DISTANCE = 1e6;
 const WINDOW_SIZE = 5;
 const DRAG_WINDOW_SIZE = 31;
 
+const getCellKey = ({key, liftCount}) => (liftCount ? `${key}:${liftCount}` : key);
+
 /**
  * The only user of react-native-draggable-flatlist, which lifts the row, moves it and scrolls at
  * the edges. Its own pan gesture reports one axis and cancels every gesture beside it, so it is
@@ -25,6 +27,7 @@ const DRAG_WINDOW_SIZE = 31;
  */
 export function DraggableList({
   ref,
+  rows,
   drag,
   inputRange,
   renderRow,
@@ -34,7 +37,7 @@ export function DraggableList({
   const [listValues, setListValues] = useState({});
   const [isDragging, setIsDragging] = useState(false);
   const [liftCounts, setLiftCounts] = useState({});
-  const liftFunctions = useRef(new WeakMap());
+  const liftFunctions = useRef(new Map());
   const finger = useRef(null);
   const swipeRef = useRef();
 
@@ -59,7 +62,7 @@ export function DraggableList({
         finger.current = {translationX: 0, y};
         touchTranslate.set(0);
         isTouchActiveNative.set(true);
-        liftFunctions.current.get(row)?.();
+        liftFunctions.current.get(row.key)?.();
         // With no size, the cell pushes no row aside, and the finger alone decides edge scrolling.
         activeCellSize.set(0);
         activeCellOffset.set(offsetY);
@@ -94,7 +97,7 @@ export function DraggableList({
       }
     }
 
-    const {beginSwipe, releaseTouch} = drag;
+    const {toggleSelectionAt} = drag;
     const longPressPan = Gesture.Pan()
       .withTestId('block-drag')
       .enabled(isListReady)
@@ -113,14 +116,18 @@ export function DraggableList({
       .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
       .failOffsetY([-SWIPE_VERTICAL_TOLERANCE, SWIPE_VERTICAL_TOLERANCE])
       .onTouchesDown(failInsideInput)
-      .onStart(({y}) => scheduleOnRN(beginSwipe, y + scrollOffset.get()))
-      .onEnd(() => scheduleOnRN(releaseTouch));
+      .onStart(({y}) => scheduleOnRN(toggleSelectionAt, y + scrollOffset.get()));
     return Gesture.Race(longPressPan, swipe);
   }, [listValues, drag, inputRange, reportFinger]);
 
+  const items = useMemo(
+    () => rows.map(row => (liftCounts[row.key] ? {...row, liftCount: liftCounts[row.key]} : row)),
+    [rows, liftCounts],
+  );
+
   const renderItem = useCallback(
     ({item, drag: liftRow, isActive}) => {
-      liftFunctions.current.set(item, liftRow);
+      liftFunctions.current.set(item.key, liftRow);
       return renderRow(item, isActive);
     },
     [renderRow],
@@ -132,7 +139,8 @@ export function DraggableList({
         <DraggableFlatList
           ref={ref}
           renderItem={renderItem}
-          keyExtractor={({key}) => (liftCounts[key] ? `${key}:${liftCounts[key]}` : key)}
+          data={items}
+          keyExtractor={getCellKey}
           onAnimValInit={setListValues}
           onScrollOffsetChange={scrollOffset => {
             onScrollOffsetChange(scrollOffset);
