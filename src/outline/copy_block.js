@@ -1,6 +1,7 @@
 import {createBlock, setBlockProperty} from '../format/block_edits';
 import {getBlockFields} from '../format/block_fields';
 import {createBlockKey} from '../format/document';
+import {LINE_ENDING, getLengthBeforeEnding} from '../format/line_endings';
 import {translateBlock} from './translate_block';
 
 /** Returns `block`, from any file, in the format and line ending of `document`. Keeps its key. */
@@ -12,7 +13,7 @@ export function convertBlock(block, document) {
   const {source} = block.isPreamble
     ? createBlock({content: getBlockFields(block).content.trim()}, document)
     : block;
-  const lines = source.replace(/\r?\n$/, '').split(/\r?\n/);
+  const lines = source.slice(0, getLengthBeforeEnding(source)).split(LINE_ENDING);
   return {
     key,
     format,

@@ -1,6 +1,7 @@
 import {getBlockIndent, setBlockIndent} from '../format/block_edits';
+import {hasLineEnding} from '../format/line_endings';
 import {getSyntax, readBlockPrefix} from '../format/syntax';
-import {closeLeakingRegions, hasRegionDelimiter} from './open_regions';
+import {closeLeakingRegions, hasRegionDelimiter, haveSameDelimiters} from './open_regions';
 
 // Commands arrange blocks by `depth` alone. The functions here make the sources agree, so that the
 // printed file parses back to the same tree without the command parsing it.
@@ -68,21 +69,47 @@ function alignIndents(blocks, document) {
 }
 
 function endLine(block, lineEnding) {
-  return block.source.endsWith('\n') ? block : {...block, source: block.source + lineEnding};
+  return hasLineEnding(block.source) ? block : {...block, source: block.source + lineEnding};
+}
+
+/**
+ * Returns the `{start, end}` range of `blocks` around everything that differs from `document`. It
+ * runs between blocks with the root indent, before which no indent affects the parser.
+ */
+function findChangedRange(document, blocks) {
+  const {rootIndent} = getSyntax(document.format);
+  const isRoot = block => block.depth === 0 && getBlockIndent(block) === rootIndent;
+  const shift = document.blocks.length - blocks.length;
+  let start = 0;
+  while (start < blocks.length && blocks[start] === document.blocks[start]) {
+    start += 1;
+  }
+  let end = blocks.length;
+  while (end > start && blocks[end - 1] === document.blocks[end - 1 + shift]) {
+    end -= 1;
+  }
+  // The former last block of the file needs a line ending if a block now follows it.
+  do {
+    start = Math.max(0, start - 1);
+  } while (start > 0 && !isRoot(blocks[start]));
+  while (end < blocks.length && !isRoot(blocks[end])) {
+    end += 1;
+  }
+  return {start, end};
 }
 
 /** Returns `document` with `blocks`, in which the new and moved blocks come from `placeBlock`. */
 export function withBlocks(document, blocks) {
-  const separatedBlocks = blocks.map((block, index) =>
-    index === blocks.length - 1 ? block : endLine(block, document.lineEnding),
-  );
-  const alignedBlocks = alignIndents(separatedBlocks, document);
-  const oldBlocks = new Set(document.blocks);
-  const mayLeak = blocks.some(block => !oldBlocks.has(block) && hasRegionDelimiter(block));
-  return {
-    ...document,
-    blocks: mayLeak ? closeLeakingRegions(alignedBlocks, document) : alignedBlocks,
-  };
+  const {start, end} = findChangedRange(document, blocks);
+  const lastBlock = blocks[blocks.length - 1];
+  const changedBlocks = blocks
+    .slice(start, end)
+    .map(block => (block === lastBlock ? block : endLine(block, document.lineEnding)));
+  const result = blocks
+    .slice(0, start)
+    .concat(alignIndents(changedBlocks, document), blocks.slice(end));
+  const mayLeak = changedBlocks.some(hasRegionDelimiter);
+  return {...document, blocks: mayLeak ? closeLeakingRegions(result, document) : result};
 }
 
 /** Returns `document` with an edited `block` at `index`. An emptied preamble is removed. */
@@ -95,6 +122,6 @@ export function replaceBlock(document, index, block) {
   blocks.splice(index, 1, ...(block.source === '' ? [] : [block]));
   return {
     ...document,
-    blocks: hasRegionDelimiter(block) ? closeLeakingRegions(blocks, document) : blocks,
+    blocks: haveSameDelimiters(oldBlock, block) ? blocks : closeLeakingRegions(blocks, document),
   };
 }

@@ -1,4 +1,5 @@
 import {parseLayout} from '../format/block_layout';
+import {LINE_ENDING, replaceLoneCarriageReturns} from '../format/line_endings';
 import {REGION_OPENERS, createRegionFinder, getRegionCloser} from '../format/regions';
 import {getSyntax, readBlockPrefix} from '../format/syntax';
 
@@ -11,7 +12,17 @@ const DELIMITER_PATTERNS = {
 };
 
 export function hasRegionDelimiter({source, format}) {
-  return DELIMITER_PATTERNS[format].test(source);
+  return DELIMITER_PATTERNS[format].test(replaceLoneCarriageReturns(source));
+}
+
+function getDelimiterLines({source, format}) {
+  const lines = source.split(LINE_ENDING);
+  return lines.filter(line => hasRegionDelimiter({source: `${line}\n`, format})).join('\n');
+}
+
+/** Whether an edit left every line that opens or closes a region as it was. */
+export function haveSameDelimiters(oldBlock, block) {
+  return getDelimiterLines(oldBlock) === getDelimiterLines(block);
 }
 
 /** Whether `offset` in a block's `text` is inside a code fence, formula or similar region. */
@@ -40,7 +51,7 @@ function getCloser(opener) {
 /** Returns `{block, opener, openerEnd}` for the first region that a later block closes, or null. */
 function findLeak(blocks, format) {
   // The boundary pattern matches from the line feed before a line.
-  const text = `\n${blocks.map(block => block.source).join('')}`;
+  const text = `\n${replaceLoneCarriageReturns(blocks.map(block => block.source).join(''))}`;
   const findRegionEnd = createRegionFinder(text);
   const pattern = getSyntax(format).boundaryPattern;
   let blockIndex = 0;
@@ -72,7 +83,7 @@ export function closeLeakingRegions(blocks, document) {
     return blocks;
   }
   const {block, opener, openerEnd} = leak;
-  const lineEnd = block.source.indexOf('\n', openerEnd) + 1 || block.source.length;
+  const lineEnd = replaceLoneCarriageReturns(block.source).indexOf('\n', openerEnd) + 1;
   const closerLine =
     readBlockPrefix(block).continuationIndent + getCloser(opener) + document.lineEnding;
   const source = block.source.slice(0, lineEnd) + closerLine + block.source.slice(lineEnd);

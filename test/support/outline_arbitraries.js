@@ -66,7 +66,7 @@ export function createFileArbitrary(format, {isIrregular = false} = {}) {
       preamble: fc.constantFrom(...PREAMBLES[format]),
       blocks: fc.array(block, {minLength: 1, maxLength: 8}),
       indentUnit: fc.constantFrom('\t', '  ', '    '),
-      lineEnding: fc.constantFrom('\n', '\r\n'),
+      lineEnding: fc.constantFrom('\n', '\r\n', '\r'),
       hasFinalNewline: fc.boolean(),
     })
     .map(({preamble, blocks, indentUnit, lineEnding, hasFinalNewline}) => {
