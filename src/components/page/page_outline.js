@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {getPageIdentity} from '../../format/page_identity';
@@ -27,11 +27,17 @@ export const PageOutline = observer(function PageOutline({
   zoomLocator,
 }) {
   const navigation = useNavigation();
-  const {config} = useGraph();
+  const {config, journals} = useGraph();
   const {path, document} = openDocument;
   const page = useMemo(() => getPageIdentity(path, document, config), [path, document, config]);
   const edits = usePageEdits(openDocument, page);
   const {requestRename, requestDelete, toggleFavorite, dialog} = usePageActions();
+
+  useEffect(() => {
+    if (page.journalDate) {
+      return journals.watchTemplate(() => ({date: page.journalDate, openDocument}));
+    }
+  }, [journals, openDocument, page.journalDate]);
 
   const revealBlockKey = useLocatedBlockKey(openDocument, revealLocator);
   const locatedZoomKey = useLocatedBlockKey(openDocument, zoomLocator);

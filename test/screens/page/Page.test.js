@@ -39,3 +39,18 @@ test('a page that is deleted outside the app is not created again', async () => 
   await act(() => graph.index.synchronize());
   expect(readFile('pages/Rome.md')).toBeNull();
 });
+
+test('a future journal shows the default template without writing it', async () => {
+  const {graph, readFile} = await renderApp({
+    files: {
+      'logseq/config.edn': '{:default-templates {:journals "daily"}}',
+      'pages/Templates.md': '- Morning plan\n  template:: daily\n',
+      'journals/2020_01_01.md': '- [[2999-01-01]]\n',
+    },
+  });
+  fireEvent.press(await screen.findByRole('link', {name: '2999-01-01'}));
+  await screen.findByRole('heading', {name: 'Jan 1st, 2999'});
+  await screen.findByText('Morning plan');
+  await act(() => graph.documents.flushAll());
+  expect(readFile('journals/2999_01_01.md')).toBeNull();
+});
