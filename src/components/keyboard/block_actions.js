@@ -66,7 +66,6 @@ function copyToClipboard({editor, clipboard, notices}, text, message) {
 
 function copyText(context) {
   const {openDocument, selection} = context.editor;
-  openDocument.commitDraft();
   copyToClipboard(context, printSelection(openDocument.document, selection), 'Text copied');
 }
 
@@ -80,7 +79,6 @@ function createReference(editor) {
 
 function deleteSelection({editor, notices}) {
   const {mode, openDocument} = editor;
-  openDocument.commitDraft();
   const previousCount = openDocument.document.blocks.length;
   const result = editor.runCommand(deleteBlocks);
   if (!result) {

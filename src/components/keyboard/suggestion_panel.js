@@ -1,45 +1,15 @@
 import {useMemo} from 'react';
-import {ScrollView, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react-lite';
-import {createThemedStyles} from '../../theme/theme';
-import {CONTENT_COLUMN, MARGIN, MIN_TOUCH_SIZE} from '../../theme/tokens';
 import {splitSearchTerms} from '../../utils/search_text';
 import {useGraph} from '../app_context';
-import {Text} from '../common/text';
 import {BlockSummary} from '../content/block_summary';
 import {useIndexQuery} from '../hooks/use_index_query';
 import {PageSuggestionRow} from './page_suggestion_row';
 import {listSlashCommands} from './slash_commands';
+import {SuggestionList} from './suggestion_list';
 import {SuggestionRow} from './suggestion_row';
 import {useActionContext} from './use_action_context';
-
-// Half a row shows that the list scrolls. A small screen keeps room for the edited line.
-const MAX_HEIGHT = MIN_TOUCH_SIZE * 3.5;
-const MAX_HEIGHT_RATIO = 0.2;
-
-/** Shows `rows`, or else `emptyMessage`, or else nothing. */
-function SuggestionList({rows, emptyMessage}) {
-  const styles = useStyles();
-  const {height} = useWindowDimensions();
-  if (rows.length === 0 && !emptyMessage) {
-    return null;
-  }
-  return (
-    <View aria-label="Suggestions" style={styles.panel}>
-      <ScrollView
-        keyboardShouldPersistTaps="always"
-        style={{maxHeight: Math.min(MAX_HEIGHT, height * MAX_HEIGHT_RATIO)}}>
-        {rows.length > 0 ? (
-          rows
-        ) : (
-          <Text variant="metadata" color="secondaryText" style={styles.message}>
-            {emptyMessage}
-          </Text>
-        )}
-      </ScrollView>
-    </View>
-  );
-}
 
 function PageSuggestions({completion: {kind, query}, terms}) {
   const {suggestions} = useGraph();
@@ -53,11 +23,16 @@ function PageSuggestions({completion: {kind, query}, terms}) {
       onPress={() => suggestions.choosePage(page.title)}
     />
   ));
-  return <SuggestionList rows={rows} emptyMessage={kind === 'page' && 'Type the name of a page'} />;
+  return (
+    <SuggestionList
+      query={query}
+      rows={rows}
+      emptyMessage={kind === 'page' && 'Type the name of a page'}
+    />
+  );
 }
 
 function BlockSuggestions({completion: {query}, terms}) {
-  const styles = useStyles();
   const {suggestions} = useGraph();
   const {data: blocks = [], error} = useIndexQuery(() => suggestions.listBlocks(query), [query]);
   const rows = blocks.map(block => (
@@ -73,7 +48,11 @@ function BlockSuggestions({completion: {query}, terms}) {
   ));
   const emptyMessage = terms.length === 0 ? 'Type to search for a block' : 'No matching blocks';
   return (
-    <SuggestionList rows={rows} emptyMessage={error ? 'Search is unavailable' : emptyMessage} />
+    <SuggestionList
+      query={query}
+      rows={rows}
+      emptyMessage={error ? 'Search is unavailable' : emptyMessage}
+    />
   );
 }
 
@@ -89,7 +68,7 @@ function PropertyKeySuggestions({completion: {query}, terms}) {
       onPress={() => suggestions.choosePropertyKey(key)}
     />
   ));
-  return <SuggestionList rows={rows} emptyMessage="Type the name of a property" />;
+  return <SuggestionList query={query} rows={rows} emptyMessage="Type the name of a property" />;
 }
 
 function PropertyValueSuggestions({completion: {key, query}, terms}) {
@@ -107,7 +86,7 @@ function PropertyValueSuggestions({completion: {key, query}, terms}) {
       onPress={() => suggestions.replaceCompletion(value)}
     />
   ));
-  return <SuggestionList rows={rows} />;
+  return <SuggestionList query={query} rows={rows} />;
 }
 
 function CommandSuggestions({completion: {query}, terms}) {
@@ -127,7 +106,7 @@ function CommandSuggestions({completion: {query}, terms}) {
       }}
     />
   ));
-  return <SuggestionList rows={rows} />;
+  return <SuggestionList query={query} rows={rows} />;
 }
 
 const COMPONENT_BY_KIND = {
@@ -148,9 +127,7 @@ export const SuggestionPanel = observer(function SuggestionPanel() {
   return Suggestions ? <Suggestions completion={completion} terms={terms} /> : null;
 });
 
-const useStyles = createThemedStyles(colors => ({
-  panel: {backgroundColor: colors.surface},
+const styles = StyleSheet.create({
   // A link inside the summary must not take the row's tap.
   summary: {pointerEvents: 'none'},
-  message: {...CONTENT_COLUMN, paddingHorizontal: MARGIN, paddingVertical: 12},
-}));
+});
