@@ -35,10 +35,10 @@ export function createUndoableEdits({registry, undoStack, onStaleStep}) {
     openDocuments
       .slice(1)
       .forEach((source, index) => source.waitForDestination(openDocuments[index]));
-    const unsavedEdits = openDocuments.map(openDocument => openDocument.getUnsavedEdit());
+    const storeFunctions = openDocuments.map(openDocument => openDocument.captureUnsavedEdit());
     const moveStored = queue.enqueue('move', async () => {
-      for (const [index, openDocument] of openDocuments.entries()) {
-        await openDocument.storeUnsavedEdit(unsavedEdits[index]);
+      for (const storeEdit of storeFunctions) {
+        await storeEdit();
       }
     });
     openDocuments.forEach(openDocument => openDocument.waitForMove(moveStored));

@@ -19,7 +19,7 @@ export class Schedule {
   unflushedTokens = new Set();
   requiredTokens = new Set();
   processTokens = new Set();
-  outsideTexts = new Set();
+  outsideTextByPath = new Map();
   tokenCount = 0;
   hasPrivateFailure = false;
   violations = [];
@@ -72,7 +72,7 @@ export class Schedule {
       return;
     }
     this.graphFiles.setText(path, text);
-    this.outsideTexts.add(text);
+    this.outsideTextByPath.set(path, text);
     if (this.profile.isAdditive || this.profile.failsPrivateWrites) {
       listTokens(text).forEach(token => this.requiredTokens.add(token));
     }
@@ -87,7 +87,7 @@ export class Schedule {
   /** The app may replace an outside version only when history holds exactly that text. */
   checkReplacedText({method, path}) {
     const text = this.graphFiles.getText(path);
-    if (!REPLACING_METHODS.includes(method) || !this.outsideTexts.has(text)) {
+    if (!REPLACING_METHODS.includes(method) || this.outsideTextByPath.get(path) !== text) {
       return;
     }
     this.record('replaceOutsideVersion', path);

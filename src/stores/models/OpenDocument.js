@@ -115,9 +115,21 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
       keepTheirs: () => resolveConflict(({theirs}) => theirs),
       keepBoth: () => resolveConflict(texts => mergeTexts(texts, self.document.format)),
 
-      /** Stores `unsavedEdit` for the next start. After a failure, only write order protects a move. */
-      storeUnsavedEdit: unsavedEdit =>
-        enqueue(() => self.storeUnsavedRecord(unsavedEdit)).catch(noop),
+      /**
+       * Returns a function that stores the present text for the next start, and never rejects: after
+       * a failure, the order of the writes still protects a move.
+       */
+      captureUnsavedEdit() {
+        const unsavedEdit = self.getUnsavedEdit();
+        const {reloadCount} = self;
+        function storeEdit() {
+          // A write that was in progress gives the text a newer base; text from outside does not.
+          const baseText =
+            self.reloadCount === reloadCount ? self.baseFile.text : unsavedEdit.baseText;
+          return self.storeUnsavedRecord({...unsavedEdit, baseText});
+        }
+        return () => enqueue(storeEdit).catch(noop);
+      },
 
       /** Holds saves back until the promise `moveStored` resolves. */
       waitForMove(moveStored) {

@@ -25,6 +25,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
     problem: null,
     baseFile: {text: null},
     savedEditCount: 0,
+    reloadCount: 0,
     saveError: null,
     conflict: null,
     /** The last text of a file that another program deleted or renamed while it was open. */
@@ -71,6 +72,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
       self.removedText = file.text === null ? self.baseFile.text : null;
       self.loadText(file.text);
       markSaved(file, self.editCount);
+      self.reloadCount += 1;
       editRun.restart();
       if (self.state === 'ready') {
         undoStack.removePath(path);
