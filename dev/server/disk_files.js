@@ -1,5 +1,5 @@
 import {isUtf8} from 'node:buffer';
-import {realpathSync} from 'node:fs';
+import {lstatSync, realpathSync} from 'node:fs';
 import fs from 'node:fs/promises';
 import nodePath from 'node:path';
 import {fileURLToPath, pathToFileURL} from 'node:url';
@@ -81,14 +81,12 @@ export function createDiskFiles(rootDirectory) {
 
   async function listDirectory(directory) {
     const names = await fs.readdir(directory);
-    const entries = await Promise.all(
-      names.map(async name => {
-        // Another program can delete the entry after `readdir`.
-        const stats = await fs.lstat(nodePath.join(directory, name)).catch(() => null);
-        return stats?.isFile() || stats?.isDirectory() ? {name, ...toMetadata(stats)} : null;
-      }),
-    );
-    return entries.filter(Boolean);
+    return names.flatMap(name => {
+      // Another program can delete the entry after `readdir`. A promise per entry would cost
+      // several times as much as the system call.
+      const stats = lstatSync(`${directory}${nodePath.sep}${name}`, {throwIfNoEntry: false});
+      return stats?.isFile() || stats?.isDirectory() ? [{name, ...toMetadata(stats)}] : [];
+    });
   }
 
   return {

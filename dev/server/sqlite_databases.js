@@ -16,7 +16,10 @@ export function createSqliteDatabases(directory) {
     if (!connectionByName.has(name)) {
       // The library leaves its lock directory behind when the process is killed.
       fs.rmSync(`${getFilePath(name)}.lock`, {recursive: true, force: true});
-      connectionByName.set(name, new Database(getFilePath(name)));
+      const connection = new Database(getFilePath(name));
+      // The library has no shared memory, so it ignores `journal_mode = WAL` in any other mode.
+      connection.exec('PRAGMA locking_mode = EXCLUSIVE');
+      connectionByName.set(name, connection);
     }
     return connectionByName.get(name);
   }

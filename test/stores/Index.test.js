@@ -92,6 +92,12 @@ describe('synchronization', () => {
   });
 });
 
+test('keeps SQLite’s temporary data in memory, since Android has no directory for it', async () => {
+  const {graph} = await openTestGraph();
+  const rows = await graph.index.read(database => database.execute('PRAGMA temp_store', []));
+  expect(rows).toEqual([{temp_store: 2}]);
+});
+
 describe('recovery', () => {
   test('rebuilds a database that is corrupt at start', async () => {
     const testGraph = await openTestGraph({files: {'pages/a.md': '- clay\n'}});

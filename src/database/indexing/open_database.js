@@ -13,6 +13,15 @@ const UNINDEXED_CONFIG_KEYS = [
   'workflow',
 ];
 
+const PRAGMAS = [
+  // With these two, a commit does not wait for the disk, and a power loss still corrupts nothing.
+  'journal_mode = WAL',
+  'synchronous = NORMAL',
+  // Android has no directory for SQLite's temporary files, which a large statement or sort needs.
+  'temp_store = MEMORY',
+  'cache_size = -16000',
+];
+
 // The messages of SQLITE_CORRUPT and SQLITE_NOTADB, and of a file that was emptied or deleted.
 const CORRUPTION_PATTERN = /malformed|not a database|no such table|readonly database/i;
 
@@ -55,9 +64,8 @@ export async function openIndexDatabase(databases, {name, config, isRebuild}) {
   const signature = getIndexSignature(config);
   const currentDatabase = isRebuild ? null : await openIfCurrent(databases, name, signature);
   const database = currentDatabase ?? (await createDatabase(databases, name, signature));
-  // With these two, a commit does not wait for the disk, and a power loss still corrupts nothing.
-  await database.execute('PRAGMA journal_mode = WAL', []);
-  await database.execute('PRAGMA synchronous = NORMAL', []);
-  await database.execute('PRAGMA cache_size = -16000', []);
+  for (const pragma of PRAGMAS) {
+    await database.execute(`PRAGMA ${pragma}`, []);
+  }
   return database;
 }
