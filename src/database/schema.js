@@ -1,5 +1,5 @@
 /** Increment when the tables or the extracted rows change; an index of another version is rebuilt. */
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 const TABLES = [
   // `signature` holds the schema version and the config values that the rows depend on.
@@ -119,6 +119,8 @@ const TABLES = [
     searchText TEXT NOT NULL,
     PRIMARY KEY (pageId, blockId)
   ) WITHOUT ROWID`,
+  // Narrows the search for an exact text, at a fraction of the size of an index of the text.
+  'CREATE INDEX searchEntriesByLength ON searchEntries (length(searchText))',
 ];
 
 // '0' is the character after '/', so the range holds the pages inside the name's namespace.

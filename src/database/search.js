@@ -52,19 +52,15 @@ async function searchPages(database, terms, limit) {
 }
 
 function getMatchRank(searchText, phrase) {
-  if (searchText.trim() === phrase) {
+  if (searchText === phrase) {
     return 0;
   }
   return searchText.includes(phrase) ? 1 : 2;
 }
 
-/**
- * Returns the first `limit` blocks that contain every one of `terms`, from the most recently modified
- * pages; of those, exact and whole-phrase matches come first. Visiting pages in that order lets a
- * common term stop early instead of sorting every match.
- */
-export async function searchBlocks(database, terms, limit) {
-  const rows = await database.execute(
+/** Visiting pages by mtime lets a common term stop early instead of sorting every match. */
+function selectRecentMatches(database, terms, limit) {
+  return database.execute(
     `SELECT ${INDEXED_BLOCK_COLUMNS}, matched.searchText
      FROM (
        SELECT searchEntries.blockId, searchEntries.searchText
@@ -79,7 +75,29 @@ export async function searchBlocks(database, terms, limit) {
      ORDER BY pages.mtime DESC, pages.path, blocks.position`,
     [...terms, limit],
   );
+}
+
+function selectExactMatches(database, phrase, limit) {
+  return database.execute(
+    `SELECT ${INDEXED_BLOCK_COLUMNS}, searchText FROM searchEntries
+     CROSS JOIN blocks ON blocks.id = searchEntries.blockId
+     CROSS JOIN pages ON pages.id = blocks.pageId
+     WHERE length(searchText) = length(?) AND searchText = ? AND searchText <> ''
+     ORDER BY pages.mtime DESC, pages.path, blocks.position LIMIT ?`,
+    [phrase, phrase, limit],
+  );
+}
+
+/**
+ * Returns at most `limit` blocks that contain every one of `terms`: first those whose whole text is
+ * the phrase, then those of the most recently modified pages, with whole-phrase matches ahead.
+ */
+export async function searchBlocks(database, terms, limit) {
   const phrase = terms.join(' ');
+  const recentRows = await selectRecentMatches(database, terms, limit);
+  const isCapped = recentRows.length === limit;
+  const exactRows = isCapped ? await selectExactMatches(database, phrase, limit) : [];
+  const rows = uniqBy([...exactRows, ...recentRows], 'id').slice(0, limit);
   return sortBy(rows, row => getMatchRank(row.searchText, phrase)).map(toIndexedBlock);
 }
 

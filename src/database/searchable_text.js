@@ -18,5 +18,5 @@ export function getSearchableText(fields, config) {
   if (fields.properties.length > 0) {
     text = [text, ...listSearchablePropertyLines(fields, config)].join('\n');
   }
-  return text.includes('((') ? text.replace(BLOCK_REFERENCE_PATTERN, '') : text;
+  return text.includes('((') ? text.replace(BLOCK_REFERENCE_PATTERN, '').trim() : text;
 }

@@ -83,6 +83,13 @@ describe('the cap', () => {
     expect([result.blocks.length, result.isCapped]).toEqual([200, isCapped]);
   });
 
+  test('an exact match comes first although it is beyond the most recent 200', async () => {
+    const {graph, writeFile} = await openTestGraph({files: {'old.md': '- Clay\n'}});
+    writeFile('new.md', '- red clay\n'.repeat(250));
+    await graph.index.synchronize();
+    expect((await searchSources(graph, 'clay'))[0]).toBe('- Clay\n');
+  });
+
   test('leaves room for blocks when many titles match', async () => {
     const {pages, blocks} = await search(
       {...createPageFiles(210), 'a.md': '- p\n'.repeat(210)},
