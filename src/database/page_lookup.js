@@ -44,12 +44,15 @@ export async function isPathTaken(database, path) {
   return rows.length > 0;
 }
 
-/** Returns `{date, path}` for each journal with content, latest first. */
-export function listJournals(database) {
+/**
+ * Returns `{date, path}` for the journals with content, latest first: all of them, or the first
+ * `limit` up to and including `lastDate`.
+ */
+export function listJournals(database, {lastDate = '9999-12-31', limit = -1} = {}) {
   return database.execute(
     `SELECT pages.journalDate AS date, pages.path FROM pages JOIN files ON files.path = pages.path
-     WHERE pages.journalDate IS NOT NULL AND NOT files.isBlank ORDER BY pages.journalDate DESC`,
-    [],
+     WHERE pages.journalDate <= ? AND NOT files.isBlank ORDER BY pages.journalDate DESC LIMIT ?`,
+    [lastDate, limit],
   );
 }
 

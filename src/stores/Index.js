@@ -74,7 +74,7 @@ export const Index = IndexSynchronization.named('Index').extend(self => {
       listReferencingPaths: pageKeys => self.readSettled(listReferencingPaths, pageKeys),
       findBlockById: uuid => self.read(findBlockById, uuid),
       listBlockSubtree: indexedBlock => self.read(listBlockSubtree, indexedBlock),
-      listJournals: () => self.read(listJournals),
+      listJournals: range => self.read(listJournals, range),
       listNamespacePages: pageKey => self.read(listNamespacePages, pageKey),
       listTemplates: () => self.read(listTemplates),
       search: text => self.read(searchGraph, text),

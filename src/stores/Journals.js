@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import {reaction} from 'mobx';
@@ -9,13 +11,20 @@ import {listJournalFiles, locateJournalFile} from '../storage/journal_files';
 import {watchJournalTemplate} from './journal_template';
 
 const DAYS_PER_LOAD = 7;
+// The paths of this many further days are known, so that scrolling does not wait for a query.
+const PREFETCHED_DAY_COUNT = 50;
 // The list follows the index, but not at the rate of saves and indexing batches.
 const REFRESH_DELAY_MS = 1000;
 
 /** The days of the Journals screen: today, then the earlier journals that are loaded. */
 export const Journals = types
   .model('Journals')
-  .volatile(() => ({days: [], journalFiles: [], earlierDayLimit: DAYS_PER_LOAD}))
+  .volatile(() => ({
+    days: [],
+    /** `{date, path}` of the latest journals up to today, latest first. */
+    journalFiles: [],
+    earlierDayLimit: DAYS_PER_LOAD,
+  }))
   .views(self => ({
     get earlierJournalFiles() {
       const {today} = getRoot(self).clock;
@@ -32,7 +41,7 @@ export const Journals = types
   }))
   .actions(self => ({
     setJournalFiles(journalFiles) {
-      self.journalFiles = orderBy(uniqBy(journalFiles, 'date'), 'date', 'desc');
+      self.journalFiles = journalFiles;
     },
 
     /** Shows `{date, path}` for each day. A day that is in use stays, whatever the files say. */
@@ -64,33 +73,61 @@ export const Journals = types
     const runExclusively = pLimit(1);
     let stopReactions = [];
     let isStopped = false;
+    // Locating today's file takes a `stat` per possible name, so a save does not repeat it.
+    let locatedToday = null;
+    let listingPromise = null;
 
-    function showTodayAndEarlierDays(todayFile) {
+    function findKnownPath({date, path, hasFile}) {
+      const knownFile = self.journalFiles.find(journalFile => journalFile.date === date);
+      return hasFile || !knownFile ? path : knownFile.path;
+    }
+
+    function showTodayAndEarlierDays() {
       if (!isStopped) {
+        const todayFile = {date: locatedToday.date, path: findKnownPath(locatedToday)};
         self.showDays([todayFile, ...self.earlierJournalFiles.slice(0, self.earlierDayLimit)]);
       }
     }
 
-    async function locateToday() {
-      const {today} = getRoot(self).clock;
-      return {date: today, path: await self.findJournalPath(today)};
+    /**
+     * The index knows journals in any directory. File names stand in while it has none yet or is
+     * being built, which leaves gaps.
+     */
+    async function listJournals({lastDate, limit} = {}) {
+      const {files, config, index} = getParent(self);
+      const isUsable = index.progress === null && index.error === null;
+      const journals = isUsable ? await index.listJournals({lastDate, limit}).catch(noop) : null;
+      if (journals && (index.isComplete || journals.length > 0)) {
+        return journals;
+      }
+      listingPromise ??= listJournalFiles(files, config);
+      const journalFiles = await listingPromise;
+      return journalFiles.filter(({date}) => !lastDate || date <= lastDate).slice(0, limit);
     }
 
-    /** The index knows journals in any directory; until it is complete, file names stand in. */
-    async function listJournals() {
-      const {files, config, index} = getParent(self);
-      return index.isComplete ? index.listJournals() : listJournalFiles(files, config);
+    async function updateEarlierDays() {
+      if (isStopped) {
+        return;
+      }
+      const limit = self.earlierDayLimit + PREFETCHED_DAY_COUNT;
+      const range = {lastDate: locatedToday.date, limit};
+      self.setJournalFiles(await listJournals(range).catch(() => self.journalFiles));
+      showTodayAndEarlierDays();
     }
 
     async function refresh() {
       if (isStopped) {
         return;
       }
-      showTodayAndEarlierDays(await locateToday());
+      const {files, config} = getParent(self);
+      listingPromise = null;
+      locatedToday = await locateJournalFile(files, getRoot(self).clock.today, config);
+      showTodayAndEarlierDays();
       await self.days[0]?.openDocument.whenLoaded();
-      self.setJournalFiles(await listJournals().catch(() => self.journalFiles));
-      showTodayAndEarlierDays(await locateToday());
+      await updateEarlierDays();
     }
+
+    const queueUpdate = () => runExclusively(updateEarlierDays);
 
     return {
       start() {
@@ -100,7 +137,10 @@ export const Journals = types
           reaction(() => [clock.today, getParent(self).config], self.refresh, {
             fireImmediately: true,
           }),
-          reaction(() => index.isComplete && index.revision, self.refresh, {
+          reaction(() => [index.isComplete, index.progress === null], queueUpdate, {
+            equals: isEqual,
+          }),
+          reaction(() => index.isComplete && index.revision, queueUpdate, {
             delay: REFRESH_DELAY_MS,
           }),
           self.watchTemplate(() => self.days[0]),
@@ -119,16 +159,20 @@ export const Journals = types
       loadEarlierDays() {
         if (self.hasEarlierDays) {
           self.raiseEarlierDayLimit();
-          showTodayAndEarlierDays(self.days[0]);
+          showTodayAndEarlierDays();
+          queueUpdate();
         }
+      },
+
+      /** Resolves with the date of every journal with content, latest first. */
+      async listJournalDates() {
+        return (await listJournals()).map(({date}) => date);
       },
 
       /** Returns the path of the journal of `date`, or the path that a new one would get. */
       async findJournalPath(date) {
         const {files, config} = getParent(self);
-        const {path, hasFile} = await locateJournalFile(files, date, config);
-        const knownFile = self.journalFiles.find(journalFile => journalFile.date === date);
-        return hasFile || !knownFile ? path : knownFile.path;
+        return findKnownPath(await locateJournalFile(files, date, config));
       },
     };
   });

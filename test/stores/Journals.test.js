@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import {when} from 'mobx';
 import {printDocument} from '../../src/format/document';
-import {openTestGraph} from '../support/open_test_graph';
+import {GRAPH_NAME, openTestGraph, startTestApp, stopTestApp} from '../support/open_test_graph';
 import {setCurrentTime} from '../support/set_current_time';
 
 const CONFIG_PATH = 'logseq/config.edn';
@@ -52,6 +52,52 @@ test('loads earlier days on request', async () => {
   const initialDayCount = graph.journals.days.length;
   graph.journals.loadEarlierDays();
   expect([initialDayCount, graph.journals.days.length]).toEqual([8, 11]);
+});
+
+test('reaches the oldest of more journals than it prefetches', async () => {
+  const paths = range(1925, 2025).map(year => `journals/${year}_01_01.md`);
+  const {graph} = await openTestGraph({
+    files: Object.fromEntries(paths.map(path => [path, '- a'])),
+  });
+  while (graph.journals.days.length <= paths.length) {
+    await when(() => graph.journals.hasEarlierDays);
+    graph.journals.loadEarlierDays();
+  }
+  expect(listPaths(graph).at(-1)).toBe(paths[0]);
+});
+
+test('shows earlier days from their file names before there is an index', async () => {
+  const {app, services} = await openTestGraph({files: {'journals/2025_03_11.md': '- a'}});
+  await stopTestApp(app);
+  await services.databases.delete(`index/${GRAPH_NAME}`);
+  const {graph} = await startTestApp(services);
+  await when(() => graph.journals.days.length === 2);
+  expect(graph.index.isComplete).toBe(false);
+});
+
+test('shows earlier days from an existing index without listing the directory', async () => {
+  const {app, services, graphFiles} = await openTestGraph({
+    files: {'journals/2025_03_11.md': '- a'},
+  });
+  await stopTestApp(app);
+  graphFiles.clearCalls();
+  const {graph} = await startTestApp(services);
+  await when(() => graph.journals.days.length === 2);
+  expect(graphFiles.listCalledPaths('list')).not.toContain(`${GRAPH_NAME}/journals`);
+});
+
+test('shows a journal that the app saved without locating today again', async () => {
+  const {graph, graphFiles} = await openTestGraph();
+  graphFiles.clearCalls();
+  await graph.documents.createFile('journals/2025_03_11.md', '- a');
+  await when(() => graph.journals.days.length === 2);
+  expect(graphFiles.listCalledPaths('stat').filter(path => path.includes('03_12'))).toEqual([]);
+});
+
+test('lists the dates of earlier and later journals for the calendar', async () => {
+  const files = {'journals/2025_03_01.md': '- a', 'journals/2025_03_20.md': '- b'};
+  const {graph} = await openTestGraph({files});
+  expect(await graph.journals.listJournalDates()).toEqual(['2025-03-20', '2025-03-01']);
 });
 
 test('starts a new day on resume after midnight', async () => {

@@ -14,6 +14,7 @@ import {Icon} from '../common/icon';
 import {IconButton} from '../common/icon_button';
 import {MenuAnchor} from '../common/menu_anchor';
 import {Text} from '../common/text';
+import {useIndexQuery} from '../hooks/use_index_query';
 import {useOpenTargets} from '../hooks/use_open_targets';
 import {Sheet} from './sheet';
 
@@ -24,8 +25,8 @@ export const CalendarSheet = observer(function CalendarSheet() {
   const sheetRef = useSheetRef();
   const {openTag} = useOpenTargets();
   const [month, setMonth] = useState(() => startOfMonth(parseLocalDate(today)));
-  const {journalFiles} = journals;
-  const markedDates = useMemo(() => new Set(journalFiles.map(({date}) => date)), [journalFiles]);
+  const {data: journalDates} = useIndexQuery(journals.listJournalDates, []);
+  const markedDates = useMemo(() => new Set(journalDates), [journalDates]);
 
   const years = [...new Set([today, ...markedDates].map(date => Number(date.slice(0, 4))))];
   const yearActions = years.map(year => ({
