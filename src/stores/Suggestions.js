@@ -34,7 +34,6 @@ export const Suggestions = types
   .actions(self => {
     const getGraph = () => getParent(self);
     const showNotice = message => getRoot(self).notices.show({message});
-    let isAddingId = false;
 
     function replaceCompletion(text) {
       if (self.completion) {
@@ -42,14 +41,11 @@ export const Suggestions = types
       }
     }
 
-    /** Resolves with the new id of `indexedBlock`, or with null when the block has changed. */
-    async function addBlockId(indexedBlock) {
-      const id = createUuid();
-      isAddingId = true;
-      try {
-        return (await getGraph().documents.editBlock(indexedBlock, ensureBlockId, {id})) && id;
-      } finally {
-        isAddingId = false;
+    function restoreTypedText(reference, typedText) {
+      const {editor} = getGraph();
+      const start = editor.text.indexOf(reference);
+      if (start !== -1) {
+        editor.replaceText(start, start + reference.length, typedText);
       }
     }
 
@@ -109,24 +105,22 @@ export const Suggestions = types
         );
       },
 
-      /** Saves the id on `indexedBlock` before writing the reference, so that it never dangles. */
+      /**
+       * Writes the reference at once, so that typing can continue after it, and then saves the id
+       * on `indexedBlock`. The reference is taken back when that block has changed.
+       */
       async chooseBlock(indexedBlock) {
-        if (isAddingId) {
+        const {documents, editor} = getGraph();
+        if (!self.completion) {
           return;
         }
-        const {editor} = getGraph();
-        const {blockKey} = editor;
-        const id = getBlockFields(indexedBlock).id ?? (await addBlockId(indexedBlock));
-        if (!id) {
-          showNotice('That block has changed. Choose it again.');
-          return;
-        }
-        // Typing may have continued, and the edit above ends the draft of a block on the same page.
-        const completion =
-          editor.blockKey === blockKey &&
-          findCompletion(editor.text, editor.selection.end, editor.openDocument.document.format);
-        if (completion?.kind === 'block') {
-          editor.replaceText(completion.start, completion.end, `((${id}))`);
+        const typedText = editor.text.slice(self.completion.start, self.completion.end);
+        const existingId = getBlockFields(indexedBlock).id;
+        const id = existingId ?? createUuid();
+        replaceCompletion(`((${id}))`);
+        if (!existingId && !(await documents.editBlock(indexedBlock, ensureBlockId, {id}))) {
+          restoreTypedText(`((${id}))`, typedText);
+          showNotice('That block has changed. Search for it again.');
         }
       },
 

@@ -66,6 +66,16 @@ test('choosing a block of the edited page adds its id and the reference', async 
   expect(await readSavedFile()).toMatch(/^- a \(\((.{36})\)\)\n- glaze\n {2}id:: \1\n$/);
 });
 
+test('text typed while the id is being saved follows the reference', async () => {
+  const {suggestions, editor, typeText} = await typeInGraph(' ((glaze', {
+    'pages/Kiln.md': '- glaze\n',
+  });
+  const choice = suggestions.chooseBlock((await suggestions.listBlocks('glaze'))[0]);
+  typeText(' b');
+  await choice;
+  expect(editor.text).toMatch(/^a \(\(.{36}\)\) b$/);
+});
+
 test('choosing a block that changed outside the app writes no reference', async () => {
   const {suggestions, editor, app, writeFile} = await typeInGraph(' ((glaze', {
     'pages/Kiln.md': '- glaze\n',
@@ -74,7 +84,7 @@ test('choosing a block that changed outside the app writes no reference', async 
   writeFile('pages/Kiln.md', '- something else\n');
   await suggestions.chooseBlock(block);
   expect(editor.text).toBe('a ((glaze))');
-  expect(app.notices.current.message).toBe('That block has changed. Choose it again.');
+  expect(app.notices.current.message).toBe('That block has changed. Search for it again.');
 });
 
 test('a hidden property is not offered as a new key', async () => {
