@@ -1,6 +1,5 @@
 import {setBlockContent, setBlockProperty} from '../format/block_edits';
 import {getBlockFields, getBlockProperty} from '../format/block_fields';
-import {parseDocument, printDocument} from '../format/document';
 import {copyBlock} from './copy_block';
 import {expandVariables} from './expand_variables';
 import {insertAtCaret} from './insert_at_caret';
@@ -33,10 +32,4 @@ export function insertTemplate(document, selection, {templateBlocks, zoomBlockKe
     depth: block.depth - blocks[0].depth,
   }));
   return insertAtCaret(document, selection, subtrees, {zoomBlockKey});
-}
-
-/** Returns the file text of an empty journal in `format` that shows a template. */
-export function createTemplateText(format, options) {
-  const emptyDocument = parseDocument('', format, options.config.indentUnit);
-  return printDocument(insertTemplate(emptyDocument, null, options)?.document ?? emptyDocument);
 }
