@@ -1,7 +1,11 @@
 import {Modal, StyleSheet} from 'react-native';
 import {Dialog} from 'react-native-paper';
+import {usePresentation} from '../hooks/use_presentation';
 import {Button} from './button';
 import {Text} from './text';
+
+// By default, a Modal turns an iPhone's screen to portrait.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 /**
  * Asks one question; mount it to show it. It has its own native window, so that it also appears
@@ -16,8 +20,14 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }) {
+  usePresentation();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onCancel}>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
         <Dialog.Content style={styles.content}>
           <Text variant="sheetTitle" role="heading" numberOfLines={4}>

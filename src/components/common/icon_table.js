@@ -72,10 +72,13 @@ import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 import XIcon from 'lucide-react-native/icons/x';
 import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
 
-/** Maps an icon name to its SF Symbol (iOS) and its outline drawing (Android). */
+/**
+ * Maps an icon name to its SF Symbol (iOS) and its outline drawing (Android). A symbol must exist in
+ * SF Symbols 4.2, the set of the minimum iOS version; a later one draws nothing there.
+ */
 export const ICONS = {
   add: {symbol: 'plus', Drawing: PlusIcon},
-  agenda: {symbol: 'calendar.badge.checkmark', Drawing: CalendarCheckIcon},
+  agenda: {symbol: 'calendar.badge.clock', Drawing: CalendarCheckIcon},
   alert: {symbol: 'exclamationmark.circle', Drawing: CircleAlertIcon},
   audio: {symbol: 'music.note', Drawing: MusicIcon},
   back: {symbol: 'chevron.left', Drawing: ChevronLeftIcon},
