@@ -20,8 +20,9 @@
     android:hasFragileUserData="true"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
-    android:theme="@style/AppTheme">
+    android:supportsRtl="false"
+    android:theme="@style/AppTheme"
+    tools:replace="android:allowBackup,android:supportsRtl">
 
     <!-- The system web view otherwise reports usage statistics and visited URLs -->
     <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
