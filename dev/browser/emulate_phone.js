@@ -2,6 +2,7 @@
 import {Appearance, BackHandler} from 'react-native';
 
 import {emulatePhoneAppState} from './app_state';
+import {emulatePhoneFontScale} from './font_scale';
 import {scrollRowsWithWheel} from './horizontal_scroll';
 import {cancelClickAfterDrag} from './tap';
 import {emulatePhoneTextInput} from './text_input';
@@ -35,6 +36,7 @@ function reportBodyAsWindow() {
 hideBrowserOnlyWarnings();
 reportBodyAsWindow();
 emulatePhoneAppState();
+emulatePhoneFontScale();
 emulatePhoneTextInput();
 emulatePhoneViews();
 cancelClickAfterDrag();

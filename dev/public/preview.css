@@ -13,6 +13,8 @@
 }
 
 html {
+  --inset-top: 0px;
+  --inset-bottom: 0px;
   --system-font: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif;
   color-scheme: light dark;
   height: 100%;
@@ -41,8 +43,48 @@ body {
   height: 100%;
 }
 
-@media (min-width: 600px) {
+/* react-native-safe-area-context measures the insets as the padding of this element. */
+body > [style*='safe-area-inset'] {
+  padding: var(--inset-top) 0 var(--inset-bottom) !important;
+}
+
+/* The status bar and the home bar, drawn only within an inset. */
+body::before,
+body::after {
+  color: light-dark(#111827, #e5e7eb);
+  overflow: hidden;
+  pointer-events: none;
+  position: fixed;
+  z-index: 20000;
+}
+
+body::before {
+  content: '10:00';
+  font: 600 15px / var(--inset-top) var(--system-font);
+  height: var(--inset-top);
+  inset: 0 auto auto 32px;
+}
+
+body::after {
+  background: currentColor;
+  border-radius: 3px;
+  content: '';
+  height: min(var(--inset-bottom), 5px);
+  inset: auto 0 8px;
+  margin: auto;
+  width: 134px;
+}
+
+/* React Navigation's header is 64 high in a browser, and 44 on an iPhone. */
+div:has(> div > div > h1[aria-level='1']):has(> [style*='height']:empty) {
+  height: calc(var(--inset-top) + 44px) !important;
+}
+
+/* A landscape window shows a phone's frame. A portrait one is filled, as a tablet is. */
+@media (min-width: 600px) and (orientation: landscape) {
   html {
+    --inset-top: 47px;
+    --inset-bottom: 34px;
     background: light-dark(#e5e7eb, #11161d);
     height: min(844px, 100vh - 32px);
     inset: 0;
@@ -52,7 +94,7 @@ body {
   }
 
   body {
-    border-radius: 24px;
+    border-radius: 44px;
     box-shadow: 0 12px 48px rgb(0 0 0 / 25%);
   }
 }
