@@ -37,6 +37,9 @@ function createPlatformProject(platform) {
       // Metro resolves this entry too; the package's CommonJS build throws on a second render.
       '^react-native-draggable-flatlist$':
         '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
+      // The CommonJS build of this entry has no compiled worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     setupFilesAfterEnv: ['<rootDir>/test/support/mock_native_modules.js'],
   };
