@@ -1,12 +1,10 @@
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {observer} from 'mobx-react-lite';
 import {getBlockFields} from '../../format/block_fields';
 import {getPlainText} from '../../format/markup/plain_text';
-import {createThemedStyles} from '../../theme/theme';
-import {MARGIN} from '../../theme/tokens';
 import {useGraph} from '../app_context';
+import {ListRow} from '../cells/list_row';
 import {SwipeRow} from '../common/swipe_row';
-import {Touchable} from '../common/touchable';
 import {BlockSummary} from '../content/block_summary';
 import {FirstLine} from '../content/first_line';
 import {useOpenTargets} from '../hooks/use_open_targets';
@@ -27,7 +25,6 @@ function getRescheduledKind({scheduled, deadline}) {
 
 /** A task in the agenda: a tap cycles it, a long press opens it and a swipe reschedules it. */
 export const AgendaTaskRow = observer(function AgendaTaskRow({task, sectionKey, today}) {
-  const styles = useStyles();
   const {tasks} = useGraph();
   const {openBlock} = useOpenTargets();
   const editDate = useEditTaskDate();
@@ -53,36 +50,26 @@ export const AgendaTaskRow = observer(function AgendaTaskRow({task, sectionKey, 
         label: fields[kind] ? 'Reschedule' : 'Schedule',
         onPress: actions.reschedule,
       }}>
-      <Touchable
+      <ListRow
         {...getCheckboxAccessibility(fields.taskState)}
         aria-label={description.filter(Boolean).join(', ')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={event => actions[event.nativeEvent.actionName]()}
-        feedback="highlight"
-        onPress={() => tasks.cycleTask(task)}
-        onLongPress={actions.open}>
-        <View style={styles.row}>
+        leading={
           <FirstLine>
             <TaskCheckbox taskState={fields.taskState} />
           </FirstLine>
-          <View style={styles.body}>
-            <BlockSummary block={block} numberOfLines={3} />
-            <TaskDetails dateLabels={dateLabels} pageTitle={task.pageTitle} />
-          </View>
-        </View>
-      </Touchable>
+        }
+        onPress={() => tasks.cycleTask(task)}
+        onLongPress={actions.open}
+        style={styles.row}>
+        <BlockSummary block={block} numberOfLines={3} />
+        <TaskDetails dateLabels={dateLabels} pageTitle={task.pageTitle} />
+      </ListRow>
     </SwipeRow>
   );
 });
 
-const useStyles = createThemedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    gap: 12,
-    marginHorizontal: MARGIN,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  body: {flex: 1},
-}));
+const styles = StyleSheet.create({
+  row: {alignItems: 'flex-start'},
+});

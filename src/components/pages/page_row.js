@@ -7,11 +7,11 @@ import {createThemedStyles} from '../../theme/theme';
 import {MARGIN, MIN_TOUCH_SIZE} from '../../theme/tokens';
 import {formatCount, formatNumber} from '../../utils/format_count';
 import {useGraph} from '../app_context';
+import {ListRow} from '../cells/list_row';
 import {Icon} from '../common/icon';
 import {MenuButton} from '../common/menu_button';
 import {SwipeRow} from '../common/swipe_row';
 import {Text} from '../common/text';
-import {Touchable} from '../common/touchable';
 import {useOpenTargets} from '../hooks/use_open_targets';
 
 /** Shows `Lisbon/Cafés` as a lighter "Lisbon / " followed by "Cafés". */
@@ -28,6 +28,18 @@ function PageTitle({title, config}) {
       )}
       {title.slice(nameStart)}
     </Text>
+  );
+}
+
+function BacklinkCount({count}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.backlinks}>
+      <Icon name="link" size={15} color="secondaryText" />
+      <Text variant="metadata" color="secondaryText">
+        {formatNumber(count)}
+      </Text>
+    </View>
   );
 }
 
@@ -64,27 +76,16 @@ const ObservingPageRow = observer(function ObservingPageRow({
 
   return (
     <SwipeRow itemKey={page.pageKey} action={swipeAction}>
-      <Touchable
+      <ListRow
         aria-label={`${title}, ${status}, ${formatCount(backlinkCount, 'backlink')}`}
-        feedback="highlight"
-        onPress={() => (path ? openPath(path) : openTag(title))}>
-        <View style={styles.row}>
-          <View style={styles.body}>
-            <PageTitle title={title} config={config} />
-            <Text variant="metadata" color="secondaryText">
-              {status}
-            </Text>
-          </View>
-          {backlinkCount > 0 && (
-            <View style={styles.backlinks}>
-              <Icon name="link" size={15} color="secondaryText" />
-              <Text variant="metadata" color="secondaryText">
-                {formatNumber(backlinkCount)}
-              </Text>
-            </View>
-          )}
-        </View>
-      </Touchable>
+        trailing={backlinkCount > 0 && <BacklinkCount count={backlinkCount} />}
+        onPress={() => (path ? openPath(path) : openTag(title))}
+        style={styles.row}>
+        <PageTitle title={title} config={config} />
+        <Text variant="metadata" color="secondaryText">
+          {status}
+        </Text>
+      </ListRow>
       <View pointerEvents="box-none" style={styles.menu}>
         <MenuButton
           icon="more"
@@ -107,17 +108,7 @@ export const PageRow = memo(ObservingPageRow, isEqual);
 const MENU_INSET = 4;
 
 const useStyles = createThemedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginHorizontal: MARGIN,
-    paddingVertical: 10,
-    paddingRight: MIN_TOUCH_SIZE + MENU_INSET - MARGIN,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  body: {flex: 1},
+  row: {paddingRight: MIN_TOUCH_SIZE + MENU_INSET - MARGIN},
   namespace: {fontWeight: '400', color: colors.secondaryText},
   backlinks: {flexDirection: 'row', alignItems: 'center', gap: 4},
   menu: {position: 'absolute', top: 0, right: MENU_INSET, bottom: 0, justifyContent: 'center'},
