@@ -41,7 +41,10 @@ function createPlatformProject(platform) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
-    setupFilesAfterEnv: ['<rootDir>/test/support/mock_native_modules.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/mock_native_modules.js',
+      '<rootDir>/test/support/unmount_after_test.js',
+    ],
   };
 }
 
