@@ -6,13 +6,13 @@ import {getBlockFields} from '../format/block_fields';
 import {isClosedState} from '../format/markers';
 import {cycleTask} from '../outline/cycle_task';
 import {setPlanningDate} from '../outline/set_planning_date';
-import {findBlockIndex} from '../outline/tree';
+import {findBlock} from '../outline/tree';
 import {formatRelativeDate} from '../utils/date_labels';
 
 /** Lists keep their rows in position for this long after the last tap on a task. */
-export const ROW_HOLD_DURATION_MS = 2000;
+const ROW_HOLD_DURATION_MS = 2000;
 
-const IN_PROGRESS_STATES = ['DOING', 'NOW'];
+const WORKFLOW_BY_STARTED_STATE = {DOING: 'todo', NOW: 'now'};
 
 // Only an IndexedBlock has a `key`. Other locators come from an open document and are current.
 const getRowKey = ({key, path, position}) => key && `${key}:${position}:${path}`;
@@ -60,7 +60,8 @@ export const Tasks = types
   .actions(self => {
     // A second tap must see the result of the first.
     const enqueue = pLimit(1);
-    const identitiesCompletedFromNow = new Set();
+    // A file does not record whether DONE came from DOING or NOW, so this lasts one session.
+    const workflowByTaskIdentity = new Map();
     const showNotice = notice => getRoot(self).notices.show(notice);
 
     async function undoEdit(result, locator, previousSource) {
@@ -81,7 +82,7 @@ export const Tasks = types
         return null;
       }
       const {document, selection} = result;
-      const block = document.blocks[findBlockIndex(document, selection.blockKeys[0])];
+      const block = findBlock(document, selection.blockKeys[0]);
       self.recordEdit(locator, block.source);
       if (documents.blockedDocuments.some(openDocument => openDocument.path === path)) {
         showNotice({message: 'The change is kept but not saved yet. Open its page to see why.'});
@@ -96,21 +97,17 @@ export const Tasks = types
 
     async function applyCycle(locator) {
       const cycleFromKnownState = (document, selection) => {
-        const block = document.blocks[findBlockIndex(document, selection.blockKeys[0])];
+        const block = findBlock(document, selection.blockKeys[0]);
         const identity = getTaskIdentity(locator.path, getBlockFields(block));
-        const workflow = identitiesCompletedFromNow.has(identity) ? 'now' : 'todo';
+        const workflow = workflowByTaskIdentity.get(identity) ?? getParent(self).config.workflow;
         return cycleTask(document, selection, {now: new Date(), workflow});
       };
       const edit = await editTask(locator, cycleFromKnownState);
-      if (!edit || !IN_PROGRESS_STATES.includes(edit.previousFields.taskState)) {
+      const completedWorkflow = edit && WORKFLOW_BY_STARTED_STATE[edit.previousFields.taskState];
+      if (!completedWorkflow) {
         return;
       }
-      const identity = getTaskIdentity(locator.path, edit.fields);
-      if (edit.previousFields.taskState === 'NOW') {
-        identitiesCompletedFromNow.add(identity);
-      } else {
-        identitiesCompletedFromNow.delete(identity);
-      }
+      workflowByTaskIdentity.set(getTaskIdentity(locator.path, edit.fields), completedWorkflow);
       const message = describeCompletion(edit.fields, getRoot(self).clock.today);
       showNotice({message, actionLabel: 'Undo', onAction: edit.undo});
     }
