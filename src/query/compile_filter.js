@@ -1,5 +1,6 @@
 import {getPageKey} from '../format/page_identity';
 import {splitSearchTerms} from '../utils/search_text';
+import {listUnicodeForms} from '../utils/unicode_forms';
 import {resolveBoundDate, resolveBoundTime} from './date_bounds';
 import {createSqlList, joinSql, sql} from './sql_fragment';
 
@@ -31,7 +32,8 @@ function selectPropertyOwners({table, ownerColumn}, {key, value}) {
   if (value === null) {
     return owners;
   }
-  return sql`${owners} AND value = ${value} AND (referenceKey IS NOT NULL OR NOT EXISTS (
+  return sql`${owners} AND value IN ${createSqlList(listUnicodeForms(value))}
+    AND (referenceKey IS NOT NULL OR NOT EXISTS (
     SELECT 1 FROM ${table}
     WHERE ${ownerColumn} = property.${ownerColumn} AND key = property.key
       AND referenceKey IS NOT NULL))`;
@@ -48,6 +50,14 @@ function compileReference({title}, {config}) {
     WHERE pageReferences.targetKey = ${pageKey}
     UNION ALL
     SELECT id FROM blocks WHERE pageId = (SELECT id FROM pages WHERE pageKey = ${pageKey}))`;
+}
+
+function compileText({text}) {
+  // The first test is cheap and rejects most blocks.
+  const conditions = listUnicodeForms(text).map(
+    form => sql`instr(blocks.source, ${form}) > 0 AND instr(${BLOCK_TEXT}, ${form}) > 0`,
+  );
+  return sql`(${joinSql(conditions, ' OR ')})`;
 }
 
 function compileSearch({text}) {
@@ -87,8 +97,7 @@ const COMPILERS = {
   not: ({operand}, context) => sql`(${compileFilter(operand, context)}) IS NOT TRUE`,
   reference: compileReference,
   search: compileSearch,
-  // The first test is cheap and rejects most blocks.
-  text: ({text}) => sql`(instr(blocks.source, ${text}) > 0 AND instr(${BLOCK_TEXT}, ${text}) > 0)`,
+  text: compileText,
   task: ({markers}) => sql`blocks.marker IN ${createSqlList(markers)}`,
   priority: ({priorities}) => sql`blocks.priority IN ${createSqlList(priorities)}`,
   property: node => sql`blocks.id IN (${selectPropertyOwners(BLOCK_PROPERTIES, node)})`,

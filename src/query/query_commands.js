@@ -6,7 +6,7 @@ import {replaceBlock} from '../outline/edit_document';
 import {findInsertionPoint} from '../outline/insert_subtrees';
 import {selectBlock} from '../outline/selection';
 import {setBlockText} from '../outline/set_block_text';
-import {findBlockIndex} from '../outline/tree';
+import {findBlock, findBlockIndex} from '../outline/tree';
 import {printQueryMacro} from './print_query';
 import {straightenQuotes} from './tokenize_query';
 import {readViewOptions} from './view_options';
@@ -29,7 +29,7 @@ function setTableView({document, selection}, isTable) {
   return {document: replaceBlock(document, index, newBlock), selection};
 }
 
-function insertText(document, block, text) {
+function insertMacroBlock(document, block, text) {
   if (!block) {
     return appendBlock(document, null, {text});
   }
@@ -45,12 +45,12 @@ function insertText(document, block, text) {
  * at the end of the page when `block` is null.
  */
 export function insertQuery(document, block, {queryText, isTable = false}) {
-  return setTableView(insertText(document, block, createMacroText(queryText)), isTable);
+  return setTableView(insertMacroBlock(document, block, createMacroText(queryText)), isTable);
 }
 
 /** Command that replaces the selected block's query `previousText`, and no other text. */
 export function replaceQuery(document, selection, {previousText, queryText, isTable}) {
-  const block = document.blocks[findBlockIndex(document, selection.blockKeys[0])];
+  const block = findBlock(document, selection.blockKeys[0]);
   const text = getEditableText(block);
   const macro = scanReferences(text, block.format).find(
     ({kind, name, start, end}) =>

@@ -2,7 +2,7 @@ import {QueryError} from './query_error';
 import {tokenizeQuery} from './tokenize_query';
 
 export const MAX_NESTING_DEPTH = 50;
-export const MAX_TOKEN_COUNT = 500;
+const MAX_TOKEN_COUNT = 500;
 
 const OPENED_TYPES = {'(': 'list', '[': 'vector'};
 const CLOSED_TYPES = {')': 'list', ']': 'vector'};

@@ -1,3 +1,4 @@
+import {matchAt} from '../format/reference_grammar';
 import {QueryError} from './query_error';
 
 const SEPARATOR = /[\s,]+/y;
@@ -6,11 +7,6 @@ const STRAIGHT_STRING = /"((?:[^"\\]|\\.)*)"/y;
 const SMART_STRING = /["“”„«]([^"“”»]*)["“”»]/y;
 const WORD = /[^\s,()[\]"“”„«»]+/y;
 const DELIMITERS = '()[]';
-
-function matchAt(pattern, text, offset) {
-  pattern.lastIndex = offset;
-  return pattern.exec(text);
-}
 
 /** Returns the offset after the `]]` that closes the `[[` at `start`; references can nest. */
 function findReferenceEnd(text, start) {

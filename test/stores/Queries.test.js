@@ -33,6 +33,16 @@ describe('runQuery', () => {
     ]);
   });
 
+  test.each(['"caf\u00e9"', '(property place caf\u00e9)'])(
+    '%s matches a file in NFD',
+    async text => {
+      const {listTexts} = await openQueries({
+        'pages/a.md': '- lunch\n  place:: cafe\u0301\n- other\n',
+      });
+      expect(await listTexts(text)).toEqual(['lunch']);
+    },
+  );
+
   test('lets the query-sort-by property override sort-by', async () => {
     const {listTexts} = await openQueries(PRICES);
     const {sortBy} = readViewOptions([{key: 'query-sort-by', value: 'price'}]);

@@ -1,5 +1,6 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 import isEqual from 'lodash/isEqual';
+import {listUnicodeForms} from '../../utils/unicode_forms';
 import {getBlockFields} from '../block_fields';
 import {parseMarkup} from './parse_markup';
 import {flattenToInline, getInlineText} from './plain_text';
@@ -45,7 +46,9 @@ export function linkFirstMention(block, titles) {
   if (source.length > MAX_SOURCE_LENGTH) {
     return null;
   }
-  const occurrences = titles.flatMap(title => findWholeWords(source, title));
+  const occurrences = titles
+    .flatMap(listUnicodeForms)
+    .flatMap(title => findWholeWords(source, title));
   if (occurrences.length === 0) {
     return null;
   }

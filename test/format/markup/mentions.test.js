@@ -35,3 +35,7 @@ test('a title needs no spaces around it in Chinese', () => {
 test('a title is no regular expression', () => {
   expect(linkMention('- learn C++ (soon)', ['C++ (soon)'])).toBe('- learn [[C++ (soon)]]');
 });
+
+test('a mention in NFD matches a title in NFC', () => {
+  expect(linkMention('- the cafe\u0301', ['Caf\u00e9'])).toBe('- the [[cafe\u0301]]');
+});
