@@ -1,9 +1,11 @@
+import {createTimeSlicer} from '../utils/time_slicer';
 import {detectLineEnding, hasLineEnding, replaceLoneCarriageReturns} from './line_endings';
 import {createRegionFinder, findFrontMatterEnd} from './regions';
 import {getSyntax} from './syntax';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const DEFAULT_INDENT_UNIT = '\t';
+const BLOCKS_PER_STEP = 500;
 
 let lastKeyNumber = 0;
 
@@ -34,39 +36,64 @@ export function pushIndent(openWidths, indent, format) {
   return depth;
 }
 
-/** Returns `{offset, indent, depth}` for each line of `text` that starts a block. */
-function findBlockStarts(text, syntax) {
+/**
+ * Returns `parseNextBlocks(blockCount)`, which parses about that many more blocks of `fileText`. It
+ * returns the document at the end of the text, and null before.
+ */
+function createDocumentParser(fileText, format, defaultIndentUnit) {
+  const byteOrderMark = fileText[0] === BYTE_ORDER_MARK ? BYTE_ORDER_MARK : '';
+  const text = byteOrderMark ? fileText.slice(1) : fileText;
+  const scannedText = replaceLoneCarriageReturns(text);
   // The pattern matches from a line feed, so line 1 gets one too. The index of a match in
   // `paddedText` is then the offset of its line in `text`.
-  const paddedText = `\n${text}`;
+  const paddedText = `\n${scannedText}`;
   const findRegionEnd = createRegionFinder(paddedText);
-  const pattern = syntax.boundaryPattern;
-  const starts = [];
+  const pattern = getSyntax(format).boundaryPattern;
+  const blocks = [];
   const openWidths = [];
+  let openBlock = {offset: 0, indent: '', depth: 0, isPreamble: true};
+  let indentUnit = null;
+  let searchOffset = findFrontMatterEnd(scannedText);
 
-  pattern.lastIndex = findFrontMatterEnd(text);
-  for (let match = pattern.exec(paddedText); match; match = pattern.exec(paddedText)) {
-    if (match[1] !== undefined) {
-      const isBareHeading = match[2][0] === '#';
-      const indent = isBareHeading ? '' : match[1];
-      const depth = pushIndent(openWidths, indent, syntax.format);
-      starts.push({offset: match.index, indent, depth});
-    }
-    const opener = match[3] ?? match[4];
-    if (opener) {
-      const regionEnd = findRegionEnd(opener, pattern.lastIndex);
-      pattern.lastIndex = regionEnd === -1 ? match.index + 1 : regionEnd;
+  function closeBlock(endOffset) {
+    const {offset, depth, isPreamble} = openBlock;
+    if (endOffset > offset) {
+      const source = text.slice(offset, endOffset);
+      blocks.push({key: createBlockKey(), format, depth, isPreamble, source});
     }
   }
-  return starts;
-}
 
-function detectIndentUnit(starts, format) {
-  const childIndex = format === 'org' ? -1 : starts.findIndex(start => start.depth > 0);
-  if (childIndex === -1) {
-    return null;
+  function startBlock(offset, indent) {
+    closeBlock(offset);
+    const depth = pushIndent(openWidths, indent, format);
+    if (indentUnit === null && depth > 0 && format !== 'org') {
+      indentUnit = indent.slice(openBlock.indent.length);
+    }
+    openBlock = {offset, indent, depth, isPreamble: false};
   }
-  return starts[childIndex].indent.slice(starts[childIndex - 1].indent.length);
+
+  return function parseNextBlocks(blockCount) {
+    const lastBlockCount = blocks.length + blockCount;
+    pattern.lastIndex = searchOffset;
+    for (let match = pattern.exec(paddedText); match; match = pattern.exec(paddedText)) {
+      if (match[1] !== undefined) {
+        const isBareHeading = match[2][0] === '#';
+        startBlock(match.index, isBareHeading ? '' : match[1]);
+      }
+      const opener = match[3] ?? match[4];
+      if (opener) {
+        const regionEnd = findRegionEnd(opener, pattern.lastIndex);
+        pattern.lastIndex = regionEnd === -1 ? match.index + 1 : regionEnd;
+      }
+      if (blocks.length >= lastBlockCount) {
+        searchOffset = pattern.lastIndex;
+        return null;
+      }
+    }
+    closeBlock(text.length);
+    const lineEnding = detectLineEnding(text) ?? '\n';
+    return {format, byteOrderMark, lineEnding, indentUnit: indentUnit ?? defaultIndentUnit, blocks};
+  };
 }
 
 /**
@@ -74,27 +101,19 @@ function detectIndentUnit(starts, format) {
  * `defaultIndentUnit` applies when the text has no nested block to detect the unit from.
  */
 export function parseDocument(fileText, format, defaultIndentUnit = DEFAULT_INDENT_UNIT) {
-  const byteOrderMark = fileText[0] === BYTE_ORDER_MARK ? BYTE_ORDER_MARK : '';
-  const text = byteOrderMark ? fileText.slice(1) : fileText;
-  const starts = findBlockStarts(replaceLoneCarriageReturns(text), getSyntax(format));
+  return createDocumentParser(fileText, format, defaultIndentUnit)(Infinity);
+}
 
-  const blocks = [];
-  const preamble = text.slice(0, starts[0]?.offset);
-  if (preamble !== '') {
-    blocks.push({key: createBlockKey(), format, depth: 0, isPreamble: true, source: preamble});
+/** Like `parseDocument`, for background work: a long text is parsed in time slices. */
+export async function parseDocumentInSlices(fileText, format) {
+  const yieldIfDue = createTimeSlicer();
+  const parseNextBlocks = createDocumentParser(fileText, format, DEFAULT_INDENT_UNIT);
+  let document = parseNextBlocks(BLOCKS_PER_STEP);
+  while (document === null) {
+    await yieldIfDue();
+    document = parseNextBlocks(BLOCKS_PER_STEP);
   }
-  starts.forEach((start, index) => {
-    const source = text.slice(start.offset, starts[index + 1]?.offset);
-    blocks.push({key: createBlockKey(), format, depth: start.depth, isPreamble: false, source});
-  });
-
-  return {
-    format,
-    byteOrderMark,
-    lineEnding: detectLineEnding(text) ?? '\n',
-    indentUnit: detectIndentUnit(starts, format) ?? defaultIndentUnit,
-    blocks,
-  };
+  return document;
 }
 
 /** Concatenates the sources. A former last line gets a line ending once a block follows it. */
@@ -107,7 +126,7 @@ export function printDocument({byteOrderMark, lineEnding, blocks}) {
 }
 
 /** For each of `blocks`, finds the block of `previousBlocks` that it continues, if any. */
-export function matchBlocks(previousBlocks, blocks) {
+function matchBlocks(previousBlocks, blocks) {
   const matches = new Array(blocks.length);
   const shift = previousBlocks.length - blocks.length;
   let start = 0;

@@ -1,4 +1,4 @@
-import {parseDocument} from '../format/document';
+import {parseDocumentInSlices} from '../format/document';
 import {getFileFormat} from '../format/file_names';
 import {catchNotFound} from './file_error';
 
@@ -51,7 +51,7 @@ export async function readListedPage(files, entry) {
   if (text === null) {
     return null;
   }
-  const document = parseDocument(text, getFileFormat(entry.path));
+  const document = await parseDocumentInSlices(text, getFileFormat(entry.path));
   const documentProblem = findDocumentProblem(document);
   return documentProblem ? {problem: documentProblem} : {text, document};
 }

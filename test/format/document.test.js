@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
 import {createBlock} from '../../src/format/block_edits';
-import {parseDocument, printDocument, reparseDocument} from '../../src/format/document';
+import {
+  parseDocument,
+  parseDocumentInSlices,
+  printDocument,
+  reparseDocument,
+} from '../../src/format/document';
 import {anyTextArbitrary, formatArbitrary} from './support/arbitrary_text';
 
 const parseBlocks = (text, format = 'markdown') => parseDocument(text, format).blocks;
@@ -14,6 +19,18 @@ test('printing a parsed document returns the same text for any string', () => {
       expect(printDocument(parseDocument(text, format))).toBe(text);
     }),
     {numRuns: 1000},
+  );
+});
+
+test('long texts that are parsed in slices at the same time equal their plain parses', async () => {
+  const omitKeys = ({blocks, ...rest}) => ({
+    ...rest,
+    blocks: blocks.map(block => ({...block, key: null})),
+  });
+  const texts = ['- a\n  - ```\n    - code\n    ```\n'.repeat(900), 'x\n\t- b\n'.repeat(1200)];
+  const documents = await Promise.all(texts.map(text => parseDocumentInSlices(text, 'markdown')));
+  expect(documents.map(omitKeys)).toEqual(
+    texts.map(text => omitKeys(parseDocument(text, 'markdown'))),
   );
 });
 

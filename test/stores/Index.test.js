@@ -206,6 +206,16 @@ describe('saves', () => {
     expect(JSON.stringify(batches).match(/note|glaze/g)).toEqual(['glaze', 'glaze']);
   });
 
+  test('a repeated save of a page does not select its blocks again', async () => {
+    const {graph, services} = await openTestGraph({files: createPageFiles(300)});
+    await graph.documents.rewriteFile('pages/p0.md', () => '- clay\n');
+    await graph.index.search('');
+    services.databases.clearCalls();
+    await graph.documents.rewriteFile('pages/p0.md', () => '- glaze\n');
+    await graph.index.search('');
+    expect(JSON.stringify(services.databases.calls)).not.toContain("'source', source");
+  });
+
   test('simultaneous saves share one transaction and one revision', async () => {
     const {graph} = await openTestGraph();
     const {revision} = graph.index;

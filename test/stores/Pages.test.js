@@ -75,6 +75,14 @@ describe('resolvePage', () => {
     expect(pages.map(page => page.path)).toEqual(['pages/p0.md', 'pages/p649.md']);
   });
 
+  test('finds a file with an older spelling of its name without waiting for the first build', async () => {
+    const files = {'pages/Plan_ kiln.md': 'title:: Plan: kiln\n', ...createPageFiles(650)};
+    const {graph} = await openTestGraph({files});
+    graph.index.rebuild();
+    await graph.pages.resolvePage('Plan: kiln');
+    expect(graph.index.pageCount).toBeLessThan(650);
+  });
+
   test('does not answer with a file that was renamed while the app was closed', async () => {
     const {app, services, graphFiles} = await openTestGraph({files: {'pages/Kiln.md': '- a\n'}});
     await stopTestApp(app);

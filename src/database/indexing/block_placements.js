@@ -1,25 +1,23 @@
-import {matchBlocks} from '../../format/document';
+import {forEachInSlices} from '../../utils/time_slicer';
+
+// A placement is `{id, source, position, subtreeEnd, parentId, depth}`. The last four columns can
+// change while a block's source does not.
 
 /**
- * Returns `{id, position, subtreeEnd, parentId, depth}` for each of `blocks`: the columns that can
- * change while a block's source does not. `getBlockId(position)` is called once per block, in order.
+ * Returns `placeBlock(block, position, id)`, to call for each of a page's `blockCount` blocks in
+ * order. A placement's `subtreeEnd` is final only after the last call.
  */
-export function placeBlocks(blocks, getBlockId) {
+export function createBlockPlacer(blockCount) {
   const ancestors = [];
-  return blocks.map((block, position) => {
-    while (ancestors.length > 0 && ancestors[ancestors.length - 1].depth >= block.depth) {
+  return function placeBlock({depth, source}, position, id) {
+    while (ancestors.length > 0 && ancestors[ancestors.length - 1].depth >= depth) {
       ancestors.pop().subtreeEnd = position;
     }
-    const placement = {
-      id: getBlockId(position),
-      position,
-      subtreeEnd: blocks.length,
-      parentId: ancestors.length > 0 ? ancestors[ancestors.length - 1].id : null,
-      depth: block.depth,
-    };
+    const parentId = ancestors.length > 0 ? ancestors[ancestors.length - 1].id : null;
+    const placement = {id, source, position, subtreeEnd: blockCount, parentId, depth};
     ancestors.push(placement);
     return placement;
-  });
+  };
 }
 
 function isSamePlacement(first, second) {
@@ -31,31 +29,51 @@ function isSamePlacement(first, second) {
   );
 }
 
-/**
- * Compares a page's `storedBlocks` (placements with `source`, in file order) with its current
- * `blocks`. A stored block with the same source keeps its id and the rows extracted from it.
- * Returns the `added` and `moved` placements and the `deletedIds`.
- */
-export function diffBlocks(storedBlocks, blocks, createBlockId) {
-  const matches = storedBlocks.length === 0 ? [] : matchBlocks(storedBlocks, blocks);
-  const isKept = position => matches[position]?.source === blocks[position].source;
-  const placements = placeBlocks(blocks, position =>
-    isKept(position) ? matches[position].id : createBlockId(),
-  );
+/** Returns a Map from each source to its stored blocks, last first. */
+async function groupBySource(storedBlocks, yieldIfDue) {
+  const blocksBySource = new Map();
+  const addBlock = block => {
+    const sameBlocks = blocksBySource.get(block.source) ?? [];
+    sameBlocks.push(block);
+    blocksBySource.set(block.source, sameBlocks);
+  };
+  await forEachInSlices([...storedBlocks].reverse(), addBlock, yieldIfDue);
+  return blocksBySource;
+}
 
+/**
+ * Compares a page's `storedBlocks` (placements in file order) with its current
+ * `blocks`. A stored block with the same source keeps its id and the rows extracted from it.
+ * Resolves with all `placements`, the `added` and `moved` ones, and the `deletedIds`.
+ */
+export async function diffBlocks(storedBlocks, blocks, {createBlockId, yieldIfDue}) {
+  const unmatchedBySource = await groupBySource(storedBlocks, yieldIfDue);
+  const placeBlock = createBlockPlacer(blocks.length);
+  const placements = [];
   const added = [];
-  const moved = [];
-  const isKeptByStoredPosition = new Array(storedBlocks.length).fill(false);
-  placements.forEach((placement, position) => {
-    if (!isKept(position)) {
+  const keptPlacementById = new Map();
+  const matchBlock = (block, position) => {
+    const storedBlock = unmatchedBySource.get(block.source)?.pop();
+    const placement = placeBlock(block, position, storedBlock ? storedBlock.id : createBlockId());
+    placements.push(placement);
+    if (storedBlock) {
+      keptPlacementById.set(placement.id, placement);
+    } else {
       added.push(placement);
-      return;
     }
-    isKeptByStoredPosition[matches[position].position] = true;
-    if (!isSamePlacement(matches[position], placement)) {
+  };
+  await forEachInSlices(blocks, matchBlock, yieldIfDue);
+
+  const moved = [];
+  const deletedIds = [];
+  const classifyBlock = storedBlock => {
+    const placement = keptPlacementById.get(storedBlock.id);
+    if (!placement) {
+      deletedIds.push(storedBlock.id);
+    } else if (!isSamePlacement(storedBlock, placement)) {
       moved.push(placement);
     }
-  });
-  const deletedBlocks = storedBlocks.filter(({position}) => !isKeptByStoredPosition[position]);
-  return {added, moved, deletedIds: deletedBlocks.map(({id}) => id)};
+  };
+  await forEachInSlices(storedBlocks, classifyBlock, yieldIfDue);
+  return {placements, added, moved, deletedIds};
 }

@@ -5,7 +5,7 @@ import {getPageIdentity, getPageKey} from '../../format/page_identity';
 import {getWarningStartDate} from '../../format/timestamps';
 import {normalizeSearchText} from '../../utils/search_text';
 import {getSearchableText} from '../searchable_text';
-import {placeBlocks} from './block_placements';
+import {createBlockPlacer} from './block_placements';
 
 /** The columns of each table that rows are extracted for, in the order of a row's values. */
 export const COLUMNS_BY_TABLE = {
@@ -118,9 +118,12 @@ export function extractIndexRows(path, document, config) {
   const page = {...getPageIdentity(path, document, config), id: 1, format: document.format};
   const rows = createIndexRows();
   addPageRows(rows, page, config);
-  let lastBlockId = 0;
-  for (const placement of placeBlocks(document.blocks, () => ++lastBlockId)) {
-    addBlockRows(rows, document.blocks[placement.position], placement, page.id, config);
-  }
+  const {blocks} = document;
+  const placeBlock = createBlockPlacer(blocks.length);
+  blocks
+    .map((block, position) => placeBlock(block, position, position + 1))
+    .forEach((placement, position) =>
+      addBlockRows(rows, blocks[position], placement, page.id, config),
+    );
   return {page, rows};
 }

@@ -1,18 +1,22 @@
 import noop from 'lodash/noop';
-import remove from 'lodash/remove';
+import pullAll from 'lodash/pullAll';
 import pLimit from 'p-limit';
 import {splitPagePath} from '../../format/file_names';
 import {getPathKey} from '../../storage/graph_paths';
 import {deleteStaleTemporaryFiles, scanGraph} from '../../storage/graph_scanner';
 import {readListedPage} from '../../storage/page_reader';
+import {forEachInSlices} from '../../utils/time_slicer';
 import {findChangedFiles, takeBatch} from './changed_files';
 import {writeChanges} from './write_changes';
 
 const MAX_CONCURRENT_READS = 8;
 
-/** Returns the file name of `path` without its extension, for comparison. */
+/**
+ * Returns the file name of `path` without its extension, escapes and ASCII punctuation. The names
+ * that different versions of Logseq give the file of one title then compare equal.
+ */
 function getStemKey(path) {
-  return getPathKey(splitPagePath(path).name);
+  return getPathKey(splitPagePath(path).name).replace(/%[0-7][\da-f]|[ -/:-@[-`{-~]/g, '');
 }
 
 /**
@@ -31,6 +35,8 @@ export class Indexer {
   #pendingChangeByPath = new Map();
   #updatedPaths = new Set();
   #urgentStemKeys = new Set();
+  // The blocks that the latest transaction wrote, so that repeated saves of a page do not select them.
+  #latestPlacementsByPageId = new Map();
   #isClosed = false;
 
   constructor({files, config, databasePromise}) {
@@ -85,10 +91,9 @@ export class Indexer {
     let previousWrite = null;
     while (entries.length > 0) {
       const isUrgent = this.#urgentStemKeys.size > 0;
-      const batch = isUrgent ? this.#takeUrgentEntries(entries) : takeBatch(entries);
-      const progress = {completedCount: totalCount - entries.length, totalCount, isUrgent};
       // The next files are read while SQLite writes the previous ones.
-      const [changes] = await Promise.all([this.#readChanges(batch), previousWrite]);
+      const [changes] = await Promise.all([this.#readNextBatch(entries, isUrgent), previousWrite]);
+      const progress = {completedCount: totalCount - entries.length, totalCount, isUrgent};
       previousWrite = this.#enqueueWrite(() =>
         this.#write(changes.filter(({path}) => !this.#updatedPaths.has(path))),
       ).then(() => progress.completedCount < totalCount && onBatch(progress));
@@ -103,9 +108,22 @@ export class Indexer {
     await this.#enqueueWrite(() => this.#databasePromise.then(database => database.close()));
   }
 
-  #takeUrgentEntries(entries) {
-    const urgentEntries = remove(entries, ({path}) => this.#urgentStemKeys.has(getStemKey(path)));
-    this.#urgentStemKeys.clear();
+  async #readNextBatch(entries, isUrgent) {
+    return this.#readChanges(
+      isUrgent ? await this.#takeUrgentEntries(entries) : takeBatch(entries),
+    );
+  }
+
+  async #takeUrgentEntries(entries) {
+    const stemKeys = this.#urgentStemKeys;
+    this.#urgentStemKeys = new Set();
+    const urgentEntries = [];
+    await forEachInSlices(entries, entry => {
+      if (stemKeys.has(getStemKey(entry.path))) {
+        urgentEntries.push(entry);
+      }
+    });
+    pullAll(entries, urgentEntries);
     return urgentEntries;
   }
 
@@ -133,7 +151,12 @@ export class Indexer {
   }
 
   async #write(changes) {
-    const promotedEntries = await writeChanges(await this.#databasePromise, changes, this.#config);
+    const database = await this.#databasePromise;
+    const {promotedEntries, placementsByPageId} = await writeChanges(database, changes, {
+      config: this.#config,
+      knownPlacementsByPageId: this.#latestPlacementsByPageId,
+    });
+    this.#latestPlacementsByPageId = placementsByPageId;
     if (promotedEntries.length > 0) {
       await this.#write(await this.#readChanges(promotedEntries));
     }

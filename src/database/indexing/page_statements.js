@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import {createTimeSlicer} from '../../utils/time_slicer';
 import {JSON_LIST} from '../sql';
 import {diffBlocks} from './block_placements';
 import {addBlockRows, addPageRows, createIndexRows} from './index_rows';
@@ -22,10 +23,13 @@ const PAGE_COLUMNS = [
 const BLOCKS_PER_STEP = 100;
 const BLOCKS_PER_STATEMENT = 1000;
 
-/** Returns a Map from each of `pageIds` to its stored placements with `source`, in file order. */
-async function selectStoredBlocks(database, pageIds, yieldIfDue) {
-  const blocksByPageId = new Map(pageIds.map(pageId => [pageId, []]));
-  if (pageIds.length === 0) {
+/** Returns a Map from each of `pageIds` to its stored placements, in file order. */
+async function loadStoredBlocks(database, pageIds, knownPlacementsByPageId) {
+  const blocksByPageId = new Map(
+    pageIds.map(pageId => [pageId, knownPlacementsByPageId.get(pageId) ?? []]),
+  );
+  const unknownPageIds = pageIds.filter(pageId => !knownPlacementsByPageId.has(pageId));
+  if (unknownPageIds.length === 0) {
     return blocksByPageId;
   }
   // JSON crosses from SQLite faster than rows do, and chunks of it parse within a time slice.
@@ -36,8 +40,9 @@ async function selectStoredBlocks(database, pageIds, yieldIfDue) {
      ) ORDER BY position) AS json
      FROM blocks WHERE pageId IN ${JSON_LIST}
      GROUP BY pageId, position / ${BLOCKS_PER_STATEMENT} ORDER BY pageId, min(position)`,
-    [JSON.stringify(pageIds)],
+    [JSON.stringify(unknownPageIds)],
   );
+  const yieldIfDue = createTimeSlicer();
   for (const {pageId, json} of chunks) {
     blocksByPageId.get(pageId).push(...JSON.parse(json));
     await yieldIfDue();
@@ -61,14 +66,17 @@ function createPage({path, mtime, identity, document}, id) {
 }
 
 /**
- * Returns the statements that index `records`: file records with a `document`, and with the `pageId`
- * of their stored page if it is kept. Rows are extracted only for blocks whose source is new.
+ * Resolves with the `statements` that index `records`: file records with a `document`, and with the
+ * `pageId` of their stored page if it is kept. Rows are extracted only for blocks whose source is new.
+ * `placementsByPageId` holds the pages as the statements leave them; the stored blocks of a page in
+ * `knownPlacementsByPageId` are not selected.
  */
-export async function createPageStatements(database, records, {config, yieldIfDue}) {
+export async function createPageStatements(database, records, {config, knownPlacementsByPageId}) {
+  const yieldIfDue = createTimeSlicer();
   const storedPageIds = records.map(record => record.pageId).filter(Boolean);
   const [lastIds, storedBlocksByPageId] = await Promise.all([
     selectLastIds(database),
-    selectStoredBlocks(database, storedPageIds, yieldIfDue),
+    loadStoredBlocks(database, storedPageIds, knownPlacementsByPageId),
   ]);
   const pages = records.map(record => createPage(record, record.pageId ?? ++lastIds.page));
 
@@ -78,15 +86,21 @@ export async function createPageStatements(database, records, {config, yieldIfDu
     ...createDeleteStatements('pageProperties', 'pageId', storedPageIds),
   ];
   const insertions = createUpsertStatements('pages', PAGE_COLUMNS, pages);
+  const placementsByPageId = new Map();
+  const diffOptions = {createBlockId: () => ++lastIds.block, yieldIfDue};
   let rows = createIndexRows();
 
   for (const page of pages) {
     const storedBlocks = storedBlocksByPageId.get(page.id) ?? [];
-    const {added, moved, deletedIds} = diffBlocks(storedBlocks, page.blocks, () => ++lastIds.block);
-    await yieldIfDue();
+    const {placements, added, moved, deletedIds} = await diffBlocks(
+      storedBlocks,
+      page.blocks,
+      diffOptions,
+    );
+    placementsByPageId.set(page.id, placements);
     deletions.push(...createDeleteStatements('blocks', 'id', deletedIds));
-    for (const placements of chunk(moved, BLOCKS_PER_STATEMENT)) {
-      insertions.push(createMoveStatement(placements));
+    for (const movedChunk of chunk(moved, BLOCKS_PER_STATEMENT)) {
+      insertions.push(createMoveStatement(movedChunk));
       await yieldIfDue();
     }
     addPageRows(rows, page, config);
@@ -101,5 +115,6 @@ export async function createPageStatements(database, records, {config, yieldIfDu
       }
     }
   }
-  return [...deletions, ...insertions, ...createRowStatements(rows)];
+  const statements = [...deletions, ...insertions, ...createRowStatements(rows)];
+  return {statements, placementsByPageId};
 }

@@ -22,10 +22,11 @@ async function createFileRecords(changes, config) {
  * Applies `changes` in one transaction. A change is `{path, mtime, size, document}`,
  * `{path, mtime, size, problem}` or `{path, isRemoved: true}`.
  *
- * Resolves with the `{path, mtime, size}` of each duplicate that now defines its page. The caller
- * must read and write those too; until then their stored mtime is null.
+ * Resolves with `promotedEntries`, the `{path, mtime, size}` of each duplicate that now defines its
+ * page. The caller must read and write those too; until then their stored mtime is null. Also
+ * resolves with `placementsByPageId`, which the next write can take as `knownPlacementsByPageId`.
  */
-export async function writeChanges(database, changes, config) {
+export async function writeChanges(database, changes, {config, knownPlacementsByPageId}) {
   const paths = changes.map(change => change.path);
   const changedRecords = await createFileRecords(changes, config);
   const storedRecords = await selectRelatedFiles(database, paths, changedRecords);
@@ -50,15 +51,19 @@ export async function writeChanges(database, changes, config) {
   const fileRows = records.map(record => (isPromoted(record) ? {...record, mtime: null} : record));
   const pageRecords = records.filter(record => !record.problemCode && record.document);
 
+  const {statements, placementsByPageId} = await createPageStatements(database, pageRecords, {
+    config,
+    knownPlacementsByPageId,
+  });
   await database.executeBatch([
     ...createDeleteStatements('files', 'path', removedPaths),
     ...createUpsertStatements('files', FILE_COLUMNS, fileRows),
     ...createDeleteStatements('pages', 'id', deletedPageIds),
-    ...(await createPageStatements(database, pageRecords, {
-      config,
-      yieldIfDue: createTimeSlicer(),
-    })),
+    ...statements,
   ]);
   // An mtime of 0 stands for one that an interrupted promotion lost; the next scan corrects it.
-  return records.filter(isPromoted).map(({path, mtime, size}) => ({path, mtime: mtime ?? 0, size}));
+  const promotedEntries = records
+    .filter(isPromoted)
+    .map(({path, mtime, size}) => ({path, mtime: mtime ?? 0, size}));
+  return {promotedEntries, placementsByPageId};
 }
