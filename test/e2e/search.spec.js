@@ -56,3 +56,11 @@ test('open results follow a file that changed outside', async ({page, preview}) 
   await preview.resume();
   await expect(page.getByText('white clay')).toBeVisible();
 });
+
+test('a date in another spelling finds its journal', async ({page, preview}) => {
+  await preview.open({files: {'journals/2024_03_09.org': '* fired the kiln\n'}});
+  await searchFor(page, '2024-03-09');
+  await page.getByRole('button', {name: 'Mar 9th, 2024', exact: true}).click();
+  await expect(page.getByLabel('Page menu')).toBeVisible();
+  await expect(page.getByText('fired the kiln').filter({visible: true})).toBeVisible();
+});

@@ -1,17 +1,13 @@
 import {useState} from 'react';
 import {useApp, useGraph} from '../app_context';
 import {useIndexQuery} from '../hooks/use_index_query';
+import {createSectionRows} from '../index_status/section_rows';
 
 const PAGES_PER_LOAD = 100;
 
-function createSection(title, pages, count) {
-  if (pages.length === 0) {
-    return [];
-  }
-  return [
-    {key: title, type: 'label', title, count},
-    ...pages.map(page => ({key: `${title}:${page.pageKey}`, type: 'page', page})),
-  ];
+function createPageSection(title, pages, count) {
+  const rows = pages.map(page => ({key: `${title}:${page.pageKey}`, type: 'page', page}));
+  return createSectionRows(title, rows, count);
 }
 
 /**
@@ -32,8 +28,12 @@ export function usePageList(filterText) {
       pages.listPages({filterText, sort, includesJournals, limit}),
     ]);
     const rows = [
-      ...createSection('Favorites', favorites),
-      ...createSection(isFiltered ? 'Matching pages' : 'All pages', list.pages, list.totalCount),
+      ...createPageSection('Favorites', favorites),
+      ...createPageSection(
+        isFiltered ? 'Matching pages' : 'All pages',
+        list.pages,
+        list.totalCount,
+      ),
     ];
     return {rows, hasMore: list.totalCount > limit, listKey};
   }, [listKey, limit, pages.favorites]);

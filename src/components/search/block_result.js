@@ -6,9 +6,8 @@ import {normalizeSearchText} from '../../utils/search_text';
 import {useGraph} from '../app_context';
 import {Text} from '../common/text';
 import {BlockSummary} from '../content/block_summary';
-import {InlineNodes} from '../content/inline_nodes';
+import {HighlightedText, InlineNodes} from '../content/inline_nodes';
 import {useOpenTargets} from '../hooks/use_open_targets';
-import {MatchedText} from './matched_text';
 import {ResultRow} from './result_row';
 
 const MAX_CRUMB_LENGTH = 40;
@@ -50,7 +49,9 @@ export const BlockResult = observer(function BlockResult({block, terms, onOpen})
         </Text>
       )}
       <Text variant="metadata" color="secondaryText" numberOfLines={1}>
-        {Boolean(fields.marker) && <MatchedText text={`${fields.marker} · `} terms={terms} />}
+        {Boolean(fields.marker) && (
+          <HighlightedText text={`${fields.marker} · `} highlightTerms={terms} />
+        )}
         {formatBreadcrumb(block)}
       </Text>
     </ResultRow>

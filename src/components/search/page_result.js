@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {Text} from '../common/text';
+import {HighlightedText} from '../content/inline_nodes';
 import {useOpenTargets} from '../hooks/use_open_targets';
-import {MatchedText} from './matched_text';
 import {ResultRow} from './result_row';
 
 function getIconName({path, journalDate}) {
@@ -31,11 +31,11 @@ export const PageResult = memo(function PageResult({page, terms, onOpen}) {
       label={alias ? `${title}, also named ${alias}` : title}
       onPress={openPage}>
       <Text variant="listTitle" numberOfLines={2}>
-        <MatchedText text={title} terms={terms} />
+        <HighlightedText text={title} highlightTerms={terms} />
       </Text>
       {Boolean(alias) && (
         <Text variant="metadata" color="secondaryText" numberOfLines={1}>
-          Also named <MatchedText text={alias} terms={terms} />
+          Also named <HighlightedText text={alias} highlightTerms={terms} />
         </Text>
       )}
     </ResultRow>

@@ -13,22 +13,9 @@ import {IndexErrorState} from '../../components/index_status/index_error_state';
 import {BlockResult} from '../../components/search/block_result';
 import {PageResult} from '../../components/search/page_result';
 import {RecentSearches} from '../../components/search/recent_searches';
+import {createSearchRows} from '../../components/search/search_rows';
 import {MAX_RESULT_COUNT} from '../../database/search';
 import {MARGIN} from '../../theme/tokens';
-
-function createSection(title, rows) {
-  return rows.length === 0 ? [] : [{key: title, type: 'label', title, count: rows.length}, ...rows];
-}
-
-function createRows({terms, pages, blocks, isCapped}) {
-  const pageRows = pages.map(page => ({key: `page:${page.pageKey}`, type: 'page', page, terms}));
-  const blockRows = blocks.map(block => ({key: block.key, type: 'block', block, terms}));
-  return [
-    ...(isCapped ? [{key: 'capNotice', type: 'capNotice'}] : []),
-    ...createSection('Pages', pageRows),
-    ...createSection('Blocks', blockRows),
-  ];
-}
 
 function SearchRow({row, onOpen}) {
   switch (row.type) {
@@ -49,7 +36,7 @@ function SearchRow({row, onOpen}) {
 
 export const SearchScreen = observer(function SearchScreen({navigation}) {
   const {settings} = useApp();
-  const {index} = useGraph();
+  const {config, index} = useGraph();
   const inputRef = useRef(null);
   const [text, setText] = useState('');
   const searchText = text.trim();
@@ -57,7 +44,7 @@ export const SearchScreen = observer(function SearchScreen({navigation}) {
     async () => ({searchText, ...(await index.search(searchText))}),
     [searchText],
   );
-  const rows = useMemo(() => (data ? createRows(data) : []), [data]);
+  const rows = useMemo(() => (data ? createSearchRows(data, config) : []), [data, config]);
 
   // A second tap on the tab brings the keyboard back.
   useEffect(
