@@ -15,12 +15,16 @@ export function getPathKey(path) {
   return normalizeUnicode(path).toLowerCase();
 }
 
+function isHiddenByConfig(path, {hidden}) {
+  return hidden.length > 0 && hidden.some(prefix => path.startsWith(prefix));
+}
+
 /** Whether the file or directory at `path` is outside the graph's pages. */
 export function isIgnoredPath(path, config) {
   return (
     /(?:^|\/)(?:\.|node_modules(?:\/|$))/.test(path) ||
     IGNORED_DIRECTORY_PATHS.some(directory => `${path}/`.startsWith(`${directory}/`)) ||
-    config.hidden.some(prefix => path.startsWith(prefix))
+    isHiddenByConfig(path, config)
   );
 }
 
@@ -28,9 +32,17 @@ export function isPagePath(path, config) {
   return getFileFormat(path) !== null && !isIgnoredPath(path, config);
 }
 
+/** A quicker `isPagePath`, for the file called `name` in a directory that is not ignored. */
+export function isPageInDirectory(path, name, config) {
+  return name[0] !== '.' && getFileFormat(name) !== null && !isHiddenByConfig(path, config);
+}
+
 /** Returns the path of the file that `path` is a sync conflict copy of, or null. */
 export function getConflictOriginalPath(path) {
-  const pattern = CONFLICT_COPY_PATTERNS.find(candidate => candidate.test(path));
+  // A scan asks this of every file, and the substring test is far quicker than the patterns.
+  const pattern =
+    path.toLowerCase().includes('conflict') &&
+    CONFLICT_COPY_PATTERNS.find(candidate => candidate.test(path));
   if (!pattern) {
     return null;
   }

@@ -1,11 +1,9 @@
-import chunk from 'lodash/chunk';
 import {getFileFormat} from '../format/file_names';
-import {createTimeSlicer} from '../utils/time_slicer';
+import {forEachInSlices} from '../utils/time_slicer';
 import {catchNotFound} from './file_error';
-import {getConflictOriginalPath, isIgnoredPath, isPagePath} from './graph_paths';
+import {getConflictOriginalPath, isIgnoredPath, isPageInDirectory} from './graph_paths';
 import {getPlaceholderTargetName} from './page_reader';
 
-const ENTRIES_PER_STEP = 500;
 const STALE_TEMPORARY_FILE_MILLISECONDS = 60000;
 
 /** Whether `name` is the temporary file of one of the app's own atomic writes. */
@@ -21,14 +19,14 @@ export function createPageEntry(path, {mtime, size}) {
 
 function addFile(scan, prefix, entry, config) {
   const path = prefix + entry.name;
-  if (isPagePath(path, config)) {
+  if (isPageInDirectory(path, entry.name, config)) {
     scan.entryByPath.set(path, createPageEntry(path, entry));
     return;
   }
   const targetName = getPlaceholderTargetName(entry.name);
   if (targetName) {
     const targetPath = prefix + targetName;
-    if (isPagePath(targetPath, config) && !scan.entryByPath.has(targetPath)) {
+    if (isPageInDirectory(targetPath, targetName, config) && !scan.entryByPath.has(targetPath)) {
       const pageEntry = createPageEntry(targetPath, entry);
       scan.entryByPath.set(targetPath, {...pageEntry, problem: 'notDownloaded'});
     }
@@ -58,13 +56,11 @@ export async function scanGraph(files, config) {
   const scan = {entryByPath: new Map(), temporaryFiles: [], unreadableDirectories: []};
 
   async function addEntries(prefix, entries) {
-    const yieldIfDue = createTimeSlicer();
-    const fileEntries = entries.filter(entry => !entry.isDirectory);
-    for (const step of chunk(fileEntries, ENTRIES_PER_STEP)) {
-      step.forEach(entry => addFile(scan, prefix, entry, config));
-      await yieldIfDue();
-    }
-    for (const directory of entries.filter(entry => entry.isDirectory)) {
+    const directories = [];
+    await forEachInSlices(entries, entry =>
+      entry.isDirectory ? directories.push(entry) : addFile(scan, prefix, entry, config),
+    );
+    for (const directory of directories) {
       const path = prefix + directory.name;
       if (!isIgnoredPath(`${path}/`, config)) {
         await addEntries(`${path}/`, await listSubdirectory(files, path, scan));

@@ -1,5 +1,4 @@
-import {createTimeSlicer} from '../../utils/time_slicer';
-
+// Each result is compared in a task of its own.
 const FILES_PER_QUERY = 2000;
 const MAX_BATCH_FILE_COUNT = 200;
 const MAX_BATCH_BYTES = 256 * 1024;
@@ -9,14 +8,16 @@ const TRANSIENT_PROBLEM_CODES = ['unreadable', 'notDownloaded'];
 
 async function selectStoredFiles(database, afterPath) {
   const [{json}] = await database.execute(
-    `SELECT json_group_array(json_array(path, mtime, size, problemCode) ORDER BY path) AS json
+    `SELECT json_group_array(json_object(
+       'path', path, 'mtime', mtime, 'size', size, 'problemCode', problemCode
+     ) ORDER BY path) AS json
      FROM (SELECT * FROM files WHERE path > ? ORDER BY path LIMIT ?)`,
     [afterPath, FILES_PER_QUERY],
   );
   return JSON.parse(json);
 }
 
-function isUnchanged(entry, [, mtime, size, problemCode]) {
+function isUnchanged(entry, {mtime, size, problemCode}) {
   const hasSameProblem = entry.problem
     ? entry.problem === problemCode
     : !TRANSIENT_PROBLEM_CODES.includes(problemCode);
@@ -29,25 +30,25 @@ function isUnchanged(entry, [, mtime, size, problemCode]) {
  * directory is kept.
  */
 export async function findChangedFiles(database, {entryByPath, unreadableDirectories}) {
-  const changedEntryByPath = new Map(entryByPath);
+  const unchangedPaths = new Set();
   const removals = [];
-  const yieldIfDue = createTimeSlicer();
   let storedFiles = [];
   do {
-    storedFiles = await selectStoredFiles(database, storedFiles.at(-1)?.[0] ?? '');
+    storedFiles = await selectStoredFiles(database, storedFiles.at(-1)?.path ?? '');
     for (const storedFile of storedFiles) {
-      const [path] = storedFile;
+      const {path} = storedFile;
       const entry = entryByPath.get(path);
       if (entry && isUnchanged(entry, storedFile)) {
-        changedEntryByPath.delete(path);
+        unchangedPaths.add(path);
       } else if (!entry && !unreadableDirectories.some(parent => path.startsWith(`${parent}/`))) {
         removals.push({path, size: 0, isRemoved: true});
       }
     }
-    await yieldIfDue();
   } while (storedFiles.length === FILES_PER_QUERY);
-  const changedEntries = [...changedEntryByPath.values()];
-  return [...removals, ...changedEntries.sort((first, second) => second.mtime - first.mtime)];
+  const changedEntries = Array.from(entryByPath.values()).filter(
+    ({path}) => !unchangedPaths.has(path),
+  );
+  return removals.concat(changedEntries.sort((first, second) => second.mtime - first.mtime));
 }
 
 /** Removes and returns the leading `entries` that make one transaction; at least one. */
