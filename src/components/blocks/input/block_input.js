@@ -1,6 +1,7 @@
 import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {Platform, StyleSheet, TextInput, View} from 'react-native';
 import {observer} from 'mobx-react-lite';
+import {KeyboardController} from 'react-native-keyboard-controller';
 import {useTheme} from '../../../theme/theme';
 import {useGraph} from '../../app_context';
 import {getDirectionStyle} from '../../content/block_text_style';
@@ -9,6 +10,14 @@ import {getTextInsets, ROW_PADDING, useOutlineWidth} from '../row_geometry';
 import {createInputHandlers} from './input_handlers';
 import {InvisibleText} from './invisible_text';
 import {useBlockTextStyle} from './use_block_text_style';
+
+function showKeyboard(input) {
+  // Android's Back hides the keyboard but leaves the input focused, and `focus()` then does nothing.
+  if (input.isFocused() && !KeyboardController.isVisible()) {
+    KeyboardController.setFocusTo('current');
+  }
+  input.focus();
+}
 
 /**
  * The outline's one text input, drawn over the edited `row`. It is not a child of that row: it
@@ -33,7 +42,7 @@ export const BlockInput = observer(function BlockInput({row, rowIndex, scrollInt
   // A controlled `selection` would end composition, so the caret is set once per app-made edit.
   useLayoutEffect(() => {
     const {start, end} = editor.selection;
-    inputRef.current.focus();
+    showKeyboard(inputRef.current);
     inputRef.current.setSelection(start, end);
     handlers.expectNativeUpdate();
   }, [editor, handlers, caretRequestCount]);
@@ -55,6 +64,8 @@ export const BlockInput = observer(function BlockInput({row, rowIndex, scrollInt
         value={text}
         multiline
         submitBehavior="submit"
+        // Android would show its Done key, which reads as ending the edit.
+        returnKeyType={Platform.select({android: 'next'})}
         scrollEnabled={false}
         textBreakStrategy="simple"
         disableFullscreenUI
