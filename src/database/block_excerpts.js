@@ -26,7 +26,8 @@ export async function listSubtreeExcerpts(database, rootBlocks, rowLimit) {
 /** Returns the excerpt, of at most `rowLimit` blocks, of the page at `path`. */
 export async function findPageExcerpt(database, path, rowLimit) {
   const rows = await database.execute(
-    `SELECT pages.blockCount, ${INDEXED_BLOCK_COLUMNS}
+    `SELECT (SELECT max(position) + 1 FROM blocks WHERE pageId = pages.id) AS blockCount,
+       ${INDEXED_BLOCK_COLUMNS}
      FROM pages CROSS JOIN blocks ON blocks.pageId = pages.id
      WHERE pages.path = ? ORDER BY blocks.position LIMIT ?`,
     [path, rowLimit],

@@ -38,21 +38,19 @@ function removeNestedEntries(entries) {
 }
 
 /**
- * Returns `{totalCount, hasMore, entries}` for the first `limit` blocks that reference `pageKey` or
- * an alias of it and pass `filters`. An entry is an excerpt of the block's subtree with its
- * `ancestors`.
+ * Returns `{totalCount, hasMore, entries}` for the first `limit` blocks that `blockIdQuery` selects
+ * and that pass the SQL `condition`. An entry is an excerpt of a block's subtree with its `ancestors`.
  */
-export async function listLinkedReferences(database, pageKey, {filters, config, limit}) {
-  const aliasKeys = await listAliasKeys(database, pageKey);
+async function listEntries(database, blockIdQuery, {condition = sql`1`, limit}) {
   const order = createConstantSql(REFERENCE_ORDER);
   // Only ids are sorted; the wide rows are read for the few that remain.
   const statement = sql`
     WITH matches AS MATERIALIZED (
       SELECT blocks.id, blocks.position, pages.journalDate, pages.pageKey
-      FROM (${selectReferencingBlocks(pageKey, aliasKeys)})
+      FROM (${blockIdQuery})
       CROSS JOIN blocks ON blocks.id = blockId
       CROSS JOIN pages ON pages.id = blocks.pageId
-      WHERE ${compileFilters(filters, config)}
+      WHERE ${condition}
     )
     SELECT (SELECT count(*) FROM matches) AS totalCount, ${createConstantSql(INDEXED_BLOCK_COLUMNS)}
     FROM (SELECT id FROM matches ORDER BY journalDate DESC, pageKey, position LIMIT ${limit}) AS shown
@@ -68,6 +66,22 @@ export async function listLinkedReferences(database, pageKey, {filters, config, 
   }));
   const totalCount = rows[0]?.totalCount ?? 0;
   return {totalCount, hasMore: totalCount > limit, entries: removeNestedEntries(entries)};
+}
+
+/** Returns `listEntries` of the blocks that reference `pageKey` or an alias and pass `filters`. */
+export async function listLinkedReferences(database, pageKey, {filters, config, limit}) {
+  const aliasKeys = await listAliasKeys(database, pageKey);
+  return listEntries(database, selectReferencingBlocks(pageKey, aliasKeys), {
+    condition: compileFilters(filters, config),
+    limit,
+  });
+}
+
+/** Returns `listEntries` of the blocks that reference or embed the block with the id `uuid`. */
+export function listBlockReferences(database, uuid, {limit}) {
+  const blockIdQuery = sql`
+    SELECT blockId FROM blockReferences WHERE targetUuid = ${uuid.toLowerCase()}`;
+  return listEntries(database, blockIdQuery, {limit});
 }
 
 /**

@@ -49,6 +49,7 @@ const EDITABLE_BUILT_IN_KEYS = new Set([
 
 const LIST_KEYS = ['tags', 'alias', 'aliases'];
 const VALID_KEY = /^[^\s:"^(){}|#][^\s:"^(){}|]*$/;
+const UNSAFE_IN_LIST = /[,，#"`[\]({]/;
 const LIST_ITEM = /(?:\[\[[^[\]\n]*\]\]|[^,，]){1,1000}/g;
 
 export function normalizePropertyKey(rawKey) {
@@ -96,6 +97,11 @@ export function findListItems(value) {
     }
   }
   return items;
+}
+
+/** Returns `title` as an item of a list property, in `[[ ]]` when bare text would read otherwise. */
+export function formatListItem(title) {
+  return UNSAFE_IN_LIST.test(title) ? `[[${title}]]` : title;
 }
 
 /** Returns the items of a list property as written, or `[value]` for any other property. */

@@ -1,7 +1,11 @@
 import {getParent, types} from 'mobx-state-tree';
 import {findPageExcerpt, listSubtreeExcerpts} from '../database/block_excerpts';
 import {findBlockById} from '../database/indexed_blocks';
-import {listFilterOptions, listLinkedReferences} from '../database/linked_references';
+import {
+  listBlockReferences,
+  listFilterOptions,
+  listLinkedReferences,
+} from '../database/linked_references';
 import {findPageFile} from '../database/page_lookup';
 import {listUnlinkedReferences} from '../database/unlinked_references';
 import {getPageKey} from '../format/page_identity';
@@ -17,7 +21,7 @@ async function findEmbeddedBlock(database, uuid, rowLimit) {
   return block && (await listSubtreeExcerpts(database, [block], rowLimit))[0];
 }
 
-/** What points to a page, and what an embed points to. src/database documents the results. */
+/** The references to a page or a block, and the targets of embeds. src/database documents the results. */
 export const References = types.model('References').actions(self => {
   const read = (...args) => getParent(self).index.read(...args);
 
@@ -25,6 +29,8 @@ export const References = types.model('References').actions(self => {
     listLinked(pageKey, {filters, limit}) {
       return read(listLinkedReferences, pageKey, {filters, limit, config: getParent(self).config});
     },
+
+    listForBlock: (uuid, {limit}) => read(listBlockReferences, uuid, {limit}),
 
     listFilterOptions: pageKey => read(listFilterOptions, pageKey),
 

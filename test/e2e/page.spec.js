@@ -84,6 +84,32 @@ test('deleting the page leaves its screen and does not create it again', async (
   expect(preview.listFiles()).toEqual([TODAY]);
 });
 
+test('deleting a zoomed page also closes its screen below', async ({page, preview}) => {
+  await openPage(page, preview, 'Rome', {'pages/Rome.md': '- a\n'});
+  await page.getByRole('button', {name: 'Zoom into block'}).click();
+  await expect(page.getByLabel('Breadcrumbs')).toBeVisible();
+  await selectMenuItem(page, 'Delete');
+  await page.getByRole('button', {name: 'Delete'}).click();
+  await expect(getPageTitle(page, 'Mar 12th, 2025')).toBeVisible();
+});
+
+test('Close all pages returns to the tabs after a chain of links', async ({page, preview}) => {
+  await openPage(page, preview, 'A', {'pages/A.md': '- [[B]]\n', 'pages/B.md': '- [[C]]\n'});
+  await followLink(page, 'B');
+  await followLink(page, 'C');
+  await expect(getPageTitle(page, 'C')).toBeVisible();
+  await selectMenuItem(page, 'Close all pages');
+  await expect(getPageTitle(page, 'Mar 12th, 2025')).toBeVisible();
+});
+
+test('the icon beside the title edits the icon property', async ({page, preview}) => {
+  await openPage(page, preview, 'Rome', {'pages/Rome.org': '#+icon: 🏛\n* a\n'});
+  await page.getByLabel('Edit page icon').click();
+  await page.getByLabel('Value').fill('🍕');
+  await page.getByRole('button', {name: 'Save'}).click();
+  await expect(page.getByLabel('Edit page icon')).toHaveText('🍕');
+});
+
 const ZOOM_FILES = {
   'pages/Rome.md': '- Food\n\t- Pasta\n\t\t- Carbonara\n- Sights\n',
   'pages/Rome.org': '* Food\n** Pasta\n*** Carbonara\n* Sights\n',
@@ -143,6 +169,14 @@ for (const {name, path, print} of PROPERTY_FORMS) {
       await page.getByLabel('Edit property status').click();
       await page.getByRole('button', {name: 'Remove property'}).click();
       await expectFile(preview, path).toBe(print(['tags: trip']));
+    });
+
+    test('Undo restores a removed property on its line', async ({page, preview}) => {
+      await page.getByLabel('Edit property status').click();
+      await page.getByRole('button', {name: 'Remove property'}).click();
+      await expectFile(preview, path).toBe(print(['tags: trip']));
+      await page.getByRole('button', {name: 'Undo'}).click();
+      await expectFile(preview, path).toBe(print(['status: planned', 'tags: trip']));
     });
   });
 }

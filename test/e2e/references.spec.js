@@ -27,6 +27,12 @@ for (const {extension, top, nested, id, filters} of FORMATS) {
       await expect(getVisible(page.getByTestId('block'))).toHaveText(['Pack light', 'One bag']);
     });
 
+    test('a zoomed block lists the references to it', async ({page, preview}) => {
+      await openPage(page, preview, 'Rome', {...targetFile, [ROME]: `${top} ((${UUID}))\n`});
+      await followLink(page, 'Pack light');
+      await expect(page.getByRole('link', {name: 'Open Rome'})).toBeVisible();
+    });
+
     test('a block reference follows an edit of its target', async ({page, preview}) => {
       await openPage(page, preview, 'Rome', {
         [ROME]: `${top} Pack\n${id}\n${top} ((${UUID})) now\n`,
@@ -115,4 +121,10 @@ test('linked references load as the list is scrolled', async ({page, preview}) =
     await page.mouse.wheel(0, 2000);
     await expect(page.getByText('stop 59')).toBeVisible({timeout: 500});
   }).toPass();
+});
+
+test('the linked references collapse under their heading', async ({page, preview}) => {
+  await openPage(page, preview, 'Rome', {'pages/Rome.md': '- a\n'});
+  await page.getByRole('button', {name: 'Linked references', exact: true}).click();
+  await expect(page.getByTestId('reference')).toHaveCount(0);
 });

@@ -66,6 +66,17 @@ describe('linked references', () => {
   });
 });
 
+test('the references to a block include links and embeds in both formats', async () => {
+  const {graph} = await openTestGraph({
+    files: {
+      'pages/a.md': `- target\n  id:: ${UUID.toUpperCase()}\n- {{embed ((${UUID}))}}\n`,
+      'pages/b.org': `* [[id:${UUID}][label]]\n* other\n`,
+    },
+  });
+  const result = await graph.references.listForBlock(UUID.toUpperCase(), {limit: 20});
+  expect(listRootLines(result)).toEqual([`- {{embed ((${UUID}))}}`, `* [[id:${UUID}][label]]`]);
+});
+
 describe('filters', () => {
   const files = {
     'pages/Trips.md': '- [[Food]]\n\t- pizza [[Rome]]\n\t- DONE gelato [[Rome]]\n',

@@ -1,6 +1,7 @@
 import {useEffect, useMemo} from 'react';
-import {useNavigation} from '@react-navigation/native';
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {getBlockFields} from '../../format/block_fields';
 import {getPageIdentity} from '../../format/page_identity';
 import {findBlock} from '../../outline/tree';
 import {useGraph} from '../app_context';
@@ -8,6 +9,7 @@ import {OutlineList} from '../blocks/outline_list';
 import {useEditingHeader} from '../blocks/use_editing_header';
 import {IndexingNotice} from '../index_status/indexing_notice';
 import {usePageActions} from '../pages/use_page_actions';
+import {useBlockReferenceRows} from '../references/use_block_reference_rows';
 import {useLinkedReferenceRows} from '../references/use_linked_reference_rows';
 import {useUnlinkedReferenceRows} from '../references/use_unlinked_reference_rows';
 import {PageHeader, ZoomHeader} from './page_header';
@@ -19,6 +21,14 @@ import {usePageEdits} from './use_page_edits';
 const INDEXING_ROW = {key: 'indexing', element: <IndexingNotice />};
 
 const renderTrailingRow = row => row.element;
+
+/** Creates the action that closes every screen of the page at `path`, zoomed ones included. */
+function createClosePageAction(path) {
+  return state => {
+    const routes = state.routes.filter(({name, params}) => name !== 'Page' || params.path !== path);
+    return CommonActions.reset({...state, routes, index: routes.length - 1});
+  };
+}
 
 /** A loaded page as one list: header, outline, subpages and references; or one zoomed block. */
 export const PageOutline = observer(function PageOutline({
@@ -48,16 +58,19 @@ export const PageOutline = observer(function PageOutline({
   const namespaceRows = useNamespaceRows(page.pageKey);
   const linkedReferences = useLinkedReferenceRows(page, edits.setProperty);
   const unlinkedRows = useUnlinkedReferenceRows(page);
+  const blockReferenceRows = useBlockReferenceRows(isZoomed ? getBlockFields(zoomBlock).id : null);
+  const closePage = () => navigation.dispatch(createClosePageAction(path));
 
   useEditingHeader(() => (
     <PageHeaderButtons
       page={page}
       openDocument={openDocument}
+      isZoomed={isZoomed}
       onToggleFavorite={() => toggleFavorite(page)}
       onAddProperty={() => edits.editProperty(null)}
       onSetAllCollapsed={isCollapsed => edits.setAllCollapsed({isCollapsed, zoomBlockKey})}
-      onRename={() => requestRename({title: page.title, path})}
-      onDelete={() => requestDelete({title: page.title, path}, {onDeleted: navigation.goBack})}
+      onRename={() => requestRename(page)}
+      onDelete={() => requestDelete({title: page.title, path}, {onDeleted: closePage})}
     />
   ));
 
@@ -76,7 +89,7 @@ export const PageOutline = observer(function PageOutline({
     />
   );
   const trailingRows = isZoomed
-    ? []
+    ? blockReferenceRows
     : [INDEXING_ROW, ...namespaceRows, ...linkedReferences.rows, ...unlinkedRows];
 
   return (

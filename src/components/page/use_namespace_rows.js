@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {MARGIN, MIN_TOUCH_SIZE} from '../../theme/tokens';
 import {useGraph} from '../app_context';
+import {DisclosureHeader} from '../common/disclosure_header';
 import {Icon} from '../common/icon';
 import {Text} from '../common/text';
 import {Touchable} from '../common/touchable';
 import {useIndexQuery} from '../hooks/use_index_query';
 import {useOpenTargets} from '../hooks/use_open_targets';
-import {DisclosureHeader} from '../references/reference_headers';
 
 function NamespaceRow({child, parentKey}) {
   const {openPath, openTag} = useOpenTargets();

@@ -18,13 +18,11 @@ export function usePageEdits(openDocument, page) {
   const {notices} = useApp();
   const showSheet = useShowSheet();
 
+  /** Returns the undo step, or null when `command` does not apply. */
   function applyCommand(command, options) {
     editor.stopEditing();
     const result = command(openDocument.document, null, options);
-    if (result) {
-      documents.applyEdit([{openDocument, document: result.document}], {});
-    }
-    return result !== null;
+    return result && documents.applyEdit([{openDocument, document: result.document}]);
   }
 
   return {
@@ -35,17 +33,22 @@ export function usePageEdits(openDocument, page) {
     /** Opens the property sheet for `property`, or for a new one when it is null. */
     async editProperty(property) {
       editor.stopEditing();
-      const otherKeys = page.properties.map(({key}) => key).filter(key => key !== property?.key);
+      const otherKeys = page.properties
+        .filter(({key, value}) => key !== property?.key && value !== '')
+        .map(({key}) => key);
       const edit = await showSheet('page-property', {property, otherKeys});
       if (!edit) {
         return;
       }
-      applyCommand(replacePageProperty, {...edit, previousKey: property?.key ?? edit.key});
-      if (edit.value === null) {
+      const step = applyCommand(replacePageProperty, {
+        ...edit,
+        previousKey: property?.key ?? edit.key,
+      });
+      if (step && edit.value === null) {
         notices.show({
           message: `Removed “${property.key}”`,
           actionLabel: 'Undo',
-          onAction: () => applyCommand(setPageProperty, property),
+          onAction: () => documents.undoStep(step),
         });
       }
     },

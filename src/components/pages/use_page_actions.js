@@ -40,7 +40,7 @@ export function usePageActions() {
   const actions = useMemo(
     () => ({
       requestDelete: (page, {onDeleted} = {}) => setDeletion({page, onDeleted}),
-      requestRename: ({title, path}) => navigation.navigate('RenamePage', {title, path}),
+      requestRename: ({title}) => navigation.navigate('RenamePage', {title}),
       toggleFavorite: ({title}) =>
         pages
           .toggleFavorite(title)

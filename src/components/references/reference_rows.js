@@ -1,6 +1,8 @@
+import {StyleSheet, View} from 'react-native';
+import {MARGIN} from '../../theme/tokens';
+import {Text} from '../common/text';
 import {TextAction} from '../content/text_action';
 import {ReferenceCard} from './reference_card';
-import {SectionNote} from './reference_headers';
 
 // A row is `{key, element}`, one cell of the Page screen's flat list.
 
@@ -25,7 +27,16 @@ export function createEntryRows(keyPrefix, entries, mentionTitles) {
 export function createNoteRow(key, {text, action}) {
   return {
     key,
-    element: <SectionNote text={text}>{action && <TextAction {...action} />}</SectionNote>,
+    element: (
+      <View style={styles.note}>
+        {Boolean(text) && (
+          <Text variant="metadata" color="secondaryText">
+            {text}
+          </Text>
+        )}
+        {action && <TextAction {...action} />}
+      </View>
+    ),
   };
 }
 
@@ -35,3 +46,7 @@ export function createErrorRow(key, reload) {
     action: {label: 'Try again', onPress: reload},
   });
 }
+
+const styles = StyleSheet.create({
+  note: {paddingHorizontal: MARGIN, paddingBottom: 12},
+});

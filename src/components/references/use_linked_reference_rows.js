@@ -3,7 +3,7 @@ import {parseReferenceFilters, printReferenceFilters} from '../../format/referen
 import {useGraph} from '../app_context';
 import {useIndexQuery} from '../hooks/use_index_query';
 import {useShowSheet} from '../hooks/use_show_sheet';
-import {LinkedReferencesHeader} from './reference_headers';
+import {LinkedReferencesHeader} from './linked_references_header';
 import {createEntryRows, createErrorRow, createNoteRow} from './reference_rows';
 
 const INITIAL_LIMIT = 20;
@@ -15,6 +15,7 @@ const INITIAL_LIMIT = 20;
 export function useLinkedReferenceRows(page, setPageProperty) {
   const {references} = useGraph();
   const showSheet = useShowSheet();
+  const [isExpanded, setIsExpanded] = useState(true);
   const [limit, setLimit] = useState(INITIAL_LIMIT);
   const filterText = page.properties.find(({key}) => key === 'filters')?.value ?? null;
   const filters = parseReferenceFilters(filterText);
@@ -40,6 +41,8 @@ export function useLinkedReferenceRows(page, setPageProperty) {
       <LinkedReferencesHeader
         count={data.totalCount}
         filters={filters}
+        isExpanded={isExpanded}
+        onToggle={() => setIsExpanded(!isExpanded)}
         onEditFilters={editFilters}
         onChangeFilters={changeFilters}
       />
@@ -52,11 +55,11 @@ export function useLinkedReferenceRows(page, setPageProperty) {
               text: 'No reference passes these filters. Tap one to remove it.',
             }),
           ];
-    return [{key: 'linked:header', element: header}, ...entryRows];
+    return [{key: 'linked:header', element: header}, ...(isExpanded ? entryRows : [])];
   }
 
   function loadMore() {
-    if (data?.hasMore && !isLoading) {
+    if (isExpanded && data?.hasMore && !isLoading) {
       // Every load starts from the first entry, so doubling keeps the total work linear.
       setLimit(2 * limit);
     }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useGraph} from '../app_context';
+import {DisclosureHeader} from '../common/disclosure_header';
 import {useIndexQuery} from '../hooks/use_index_query';
-import {DisclosureHeader} from './reference_headers';
 import {createEntryRows, createErrorRow, createNoteRow} from './reference_rows';
 
 const INITIAL_LIMIT = 50;

@@ -9,11 +9,12 @@ import {Chip} from '../common/chip';
 import {TextField} from '../common/text_field';
 import {useIndexQuery} from '../hooks/use_index_query';
 import {findPropertyKeyError} from '../page/find_property_key_error';
+import {getValueCompletion} from '../page/value_completion';
 import {Sheet} from './sheet';
 
 const MAX_SUGGESTION_COUNT = 4;
 
-function Suggestions({texts = [], excludedTexts, onSelect}) {
+function SuggestedTexts({texts = [], excludedTexts, onSelect}) {
   const shownTexts = texts
     .filter(text => !excludedTexts.includes(text))
     .slice(0, MAX_SUGGESTION_COUNT);
@@ -42,17 +43,12 @@ export const PagePropertySheet = observer(function PagePropertySheet({
   const key = normalizePropertyKey(keyText.trim());
   const keyError = key === property?.key ? null : findPropertyKeyError(key, otherKeys, config);
   const isUnchanged = keyText === (property?.key ?? '') && value === (property?.value ?? '');
-  // In a list, a suggestion completes the item after the last comma.
-  const isList = isListProperty(key, config);
-  const earlierItems = isList
-    ? value
-        .split(',')
-        .slice(0, -1)
-        .map(item => item.trim())
-    : [];
-  const lastItem = (isList ? value.split(',').pop() : value).trim();
+  const {searchText, usedTexts, applySuggestion} = getValueCompletion(key, value, config);
   const keys = useIndexQuery(() => (property ? [] : index.suggestPropertyKeys(key)), [key]);
-  const values = useIndexQuery(() => index.suggestPropertyValues(key, lastItem), [key, lastItem]);
+  const values = useIndexQuery(
+    () => index.suggestPropertyValues(key, searchText),
+    [key, searchText],
+  );
 
   function save() {
     setHasSubmitted(true);
@@ -76,7 +72,7 @@ export const PagePropertySheet = observer(function PagePropertySheet({
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Suggestions
+      <SuggestedTexts
         texts={keys.data}
         excludedTexts={[key, 'title', ...otherKeys]}
         onSelect={setKeyText}
@@ -85,15 +81,15 @@ export const PagePropertySheet = observer(function PagePropertySheet({
         label="Value"
         value={value}
         onChangeText={setValue}
-        hint={isList ? 'Separate pages with commas' : null}
+        hint={isListProperty(key, config) ? 'Separate pages with commas' : null}
         autoCapitalize="none"
         returnKeyType="done"
         onSubmitEditing={save}
       />
-      <Suggestions
+      <SuggestedTexts
         texts={values.data}
-        excludedTexts={[lastItem, ...earlierItems]}
-        onSelect={text => setValue([...earlierItems, text].join(', '))}
+        excludedTexts={usedTexts}
+        onSelect={text => setValue(applySuggestion(text))}
       />
       <View style={styles.actions}>
         <Button

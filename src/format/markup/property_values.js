@@ -6,7 +6,7 @@ import {createTextNode} from './nodes';
 import {parseInlineMarkup} from './parse_markup';
 
 /** Page properties that configure the page's title and panels, and are not listed on it. */
-const UNLISTED_PAGE_KEYS = ['title', 'filters'];
+const UNLISTED_PAGE_KEYS = ['title', 'icon', 'filters'];
 
 /** Returns the `{key, value}` properties of `block` that are displayed. */
 export function listVisibleProperties(block, config) {

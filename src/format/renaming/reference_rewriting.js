@@ -1,6 +1,6 @@
 import {splitPagePath} from '../file_names';
 import {getPageKey} from '../page_keys';
-import {isListProperty} from '../properties';
+import {formatListItem, isListProperty} from '../properties';
 import {PAGE_SOURCE} from '../reference_grammar';
 import {findNestedReferences} from '../reference_scanner';
 import {findHeadlineTags, matchReferenceAt, scanReferences} from '../references';
@@ -12,7 +12,6 @@ const QUERY_TOKEN = new RegExp(`\\(\\s*([\\w-]+)|"[^"]*"|#?${PAGE_SOURCE}|[^\\s(
 const PAGE_NAME_OPERATORS = ['page', 'page-tags', 'namespace'];
 const PROPERTY_OPERATORS = ['property', 'page-property'];
 const LINKED_FILE_NAME = /[^/:]*(?=\.\w+$)/;
-const UNSAFE_IN_LIST = /[,，#"`[\]({]/;
 const UNSAFE_IN_TAG = /[()[\]{}]/;
 const UNSAFE_IN_HEADLINE_TAG = /[\s:]/;
 
@@ -38,11 +37,11 @@ function isOneWordTag(title) {
 }
 
 function formatTarget(span, title) {
+  if (span.isBare) {
+    return formatListItem(title);
+  }
   const isBareTag = span.kind === 'tag' && span.targetStart === span.start + 1;
-  const needsBrackets = span.isBare
-    ? UNSAFE_IN_LIST.test(title)
-    : isBareTag && !isOneWordTag(title);
-  return needsBrackets ? `[[${title}]]` : title;
+  return isBareTag && !isOneWordTag(title) ? `[[${title}]]` : title;
 }
 
 /** Rewrites the references of a query, and the page names that its clauses take as plain words. */
