@@ -1,7 +1,8 @@
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {observer} from 'mobx-react-lite';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {Snackbar} from 'react-native-paper';
+import {FullWindowOverlay} from 'react-native-screens';
 import {CARD_RADIUS, CONTENT_COLUMN} from '../theme/tokens';
 import {useApp} from './app_context';
 
@@ -9,6 +10,18 @@ const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
 // Clears the tab bar, and the editor's toolbar while the keyboard is open.
 const BOTTOM_OFFSET = 56;
+
+/** On iOS a modal screen covers the root view, so `children` go in a view above the window's. */
+function TopLayer({children}) {
+  if (Platform.OS !== 'ios') {
+    return children;
+  }
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
 
 /** Shows the current notice of the store in a snackbar. */
 export const NoticeBar = observer(function NoticeBar() {
@@ -18,18 +31,19 @@ export const NoticeBar = observer(function NoticeBar() {
   }
   const {id, message, actionLabel, onAction} = notices.current;
   return (
-    <KeyboardStickyView style={styles.overlay}>
-      <Snackbar
-        key={id}
-        visible
-        duration={onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}
-        action={onAction && {label: actionLabel, onPress: () => onAction()}}
-        onDismiss={() => notices.dismiss(id)}
-        wrapperStyle={styles.wrapper}
-        style={styles.snackbar}>
-        {message}
-      </Snackbar>
-    </KeyboardStickyView>
+    <TopLayer key={id}>
+      <KeyboardStickyView style={styles.overlay}>
+        <Snackbar
+          visible
+          duration={onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}
+          action={onAction && {label: actionLabel, onPress: () => onAction()}}
+          onDismiss={() => notices.dismiss(id)}
+          wrapperStyle={styles.wrapper}
+          style={styles.snackbar}>
+          {message}
+        </Snackbar>
+      </KeyboardStickyView>
+    </TopLayer>
   );
 });
 

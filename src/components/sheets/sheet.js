@@ -4,6 +4,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {createThemedStyles} from '../../theme/theme';
 import {CONTENT_COLUMN, MARGIN} from '../../theme/tokens';
 import {Text} from '../common/text';
+import {usePresentation} from '../hooks/use_presentation';
 
 const MAX_HEIGHT_RATIO = 0.85;
 
@@ -15,6 +16,7 @@ export function Sheet({title, message, children, ...sheetProps}) {
   const styles = useStyles();
   const {height} = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+  usePresentation();
   return (
     <ActionSheet
       gestureEnabled

@@ -46,7 +46,7 @@ export function MediaViewerScreen({navigation, route}) {
     );
   }
   return (
-    <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.screen}>
+    <SafeAreaView edges={['bottom']} style={styles.screen}>
       <Viewer
         uri={asset.uri}
         label={title}
