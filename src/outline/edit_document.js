@@ -1,3 +1,4 @@
+import xor from 'lodash/xor';
 import {getBlockIndent, setBlockIndent} from '../format/block_edits';
 import {hasLineEnding} from '../format/line_endings';
 import {getSyntax, readBlockPrefix} from '../format/syntax';
@@ -108,7 +109,9 @@ export function withBlocks(document, blocks) {
   const result = blocks
     .slice(0, start)
     .concat(alignIndents(changedBlocks, document), blocks.slice(end));
-  const mayLeak = changedBlocks.some(hasRegionDelimiter);
+  // After a distant move most of the range is as it was, and those blocks open no new leak.
+  const oldBlocks = document.blocks.slice(start, end + document.blocks.length - blocks.length);
+  const mayLeak = xor(changedBlocks, oldBlocks).some(hasRegionDelimiter);
   return {...document, blocks: mayLeak ? closeLeakingRegions(result, document) : result};
 }
 
