@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
 import {launchImageLibrary} from 'react-native-image-picker';
@@ -5,6 +6,7 @@ import {decodeFileUri} from './file_paths';
 import {deleteEntry, readMetadata} from './native_file_system';
 
 const FALLBACK_NAME = 'file';
+const PICKER_DISMISSAL_MS = 500;
 
 /** The size is read from the local copy, because a picker does not always report one. */
 async function describePickedFile(uri, name) {
@@ -29,6 +31,11 @@ async function pickPhoto() {
   const asset = response.assets?.[0];
   if (!asset?.uri) {
     throw new Error(`launchImageLibrary returned no asset, with errorCode ${response.errorCode}`);
+  }
+  if (Platform.OS === 'ios') {
+    // The library resolves while the picker is still closing. A sheet that closes under it in that
+    // time is never dismissed, and then blocks every touch.
+    await new Promise(resolve => setTimeout(resolve, PICKER_DISMISSAL_MS));
   }
   return describePickedFile(asset.uri, asset.fileName);
 }

@@ -49,7 +49,10 @@ export async function copyAsset(files, {uri, name}) {
   try {
     await files.copyIn(uri, path);
   } catch (error) {
-    await catchNotFound(files.delete(path), null);
+    // A file that was there first, such as one from a sync tool, is not a partial copy.
+    if (error.code !== 'alreadyExists') {
+      await catchNotFound(files.delete(path), null);
+    }
     throw error;
   }
   return path;

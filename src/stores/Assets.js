@@ -7,7 +7,11 @@ const getLinkKey = (source, pagePath) => JSON.stringify([source, pagePath]);
 /** The media files of a graph. What a link resolved to is kept, so a row remounts at its final size. */
 export const Assets = types
   .model('Assets')
-  .volatile(() => ({assetByLinkKey: observable.map({}, {deep: false}), scanCount: 0}))
+  .volatile(() => ({
+    assetByLinkKey: observable.map({}, {deep: false}),
+    aspectRatioByUri: new Map(),
+    scanCount: 0,
+  }))
   .views(self => ({
     /** Returns the result of the last `loadAsset` for this link, or undefined. */
     getAsset(source, pagePath) {
@@ -17,6 +21,10 @@ export const Assets = types
   .actions(self => ({
     setAsset(source, pagePath, asset) {
       self.assetByLinkKey.set(getLinkKey(source, pagePath), asset);
+    },
+
+    setAspectRatio(uri, aspectRatio) {
+      self.aspectRatioByUri.set(uri, aspectRatio);
     },
 
     async loadAsset(source, pagePath) {

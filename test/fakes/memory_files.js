@@ -101,7 +101,12 @@ export function createMemoryFiles(initialTextByPath = {}) {
       getEntry(path);
       remove(path);
     },
-    copyIn: (sourceUri, path) => writeAtomic(path, `Copy of ${sourceUri}`),
+    copyIn(sourceUri, path) {
+      if (entries.has(path)) {
+        throw new FileError('alreadyExists', path);
+      }
+      writeAtomic(path, `Copy of ${sourceUri}`);
+    },
   };
 
   async function runOperation(method, args) {

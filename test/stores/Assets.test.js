@@ -30,6 +30,19 @@ describe('importFile', () => {
     expect(graphFiles.getTextByPath()).toEqual({});
   });
 
+  test('keeps a file that appears at the same path during the import', async () => {
+    const {graph, graphFiles} = await openTestGraph();
+    graphFiles.intercept(({method, path}) => {
+      if (method === 'copyIn') {
+        graphFiles.setText(path, 'synced');
+      }
+    });
+    await expect(graph.assets.importFile(PICKED_FILE)).rejects.toMatchObject({
+      code: 'alreadyExists',
+    });
+    expect(Object.values(graphFiles.getTextByPath())).toEqual(['synced']);
+  });
+
   test("releases the picker's copy", async () => {
     const {graph, services} = await openTestGraph();
     await graph.assets.importFile(PICKED_FILE);

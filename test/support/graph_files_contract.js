@@ -125,6 +125,12 @@ export function describeGraphFilesContract(name, createSubject) {
       expect(await listNames('pages')).toEqual(['50% #1.png']);
     });
 
+    test('copyIn refuses an existing target', async () => {
+      await files.writeAtomic('pages/a.png', 'old');
+      await expectErrorCode(files.copyIn(subject.sourceUri, 'pages/a.png'), 'alreadyExists');
+      expect(await files.read('pages/a.png')).toBe('old');
+    });
+
     test('getUri percent-encodes each segment', () => {
       expect(files.getUri('pages/50% #é.png')).toMatch(/\/pages\/50%25%20%23%C3%A9\.png$/);
     });

@@ -11,3 +11,6 @@ jest.mock(
 
 // React Native's own TextInput mock lacks this method of the real component.
 require('react-native').TextInput.prototype.setSelection = jest.fn();
+
+// jest-expo's ImageLoader mock takes callbacks, but React Native now expects a promise from it.
+require('react-native').Image.getSize = (uri, onSuccess) => onSuccess(320, 240);

@@ -45,6 +45,8 @@ const GraphAsset = observer(function GraphAsset({source, label, width, height, p
   if (asset.kind === 'image') {
     return (
       <InlineImage
+        // A file that a sync tool has completed or replaced is read again.
+        key={`${asset.path}:${asset.size}`}
         uri={asset.uri}
         label={title}
         width={width}

@@ -1,7 +1,9 @@
+import {useEffect} from 'react';
 import {Image, View} from 'react-native';
 import {useImageResolution} from 'react-native-zoom-toolkit';
 import {createThemedStyles} from '../../theme/theme';
 import {CARD_RADIUS} from '../../theme/tokens';
+import {useGraph} from '../app_context';
 import {Touchable} from '../common/touchable';
 import {MediaCard} from './media_card';
 
@@ -9,49 +11,64 @@ const DEFAULT_HEIGHT = 180;
 const MAX_HEIGHT = 480;
 
 /**
- * The frame's height never depends on the decoded image, so the list does not move when it loads:
- * it comes from the link's size suffix, or is constant while the width follows the aspect ratio.
+ * Returns `{width, aspectRatio}` for the link's size suffix and the image's own `naturalRatio`,
+ * which is undefined until it is read. Without a suffix the height is constant, so the list does not
+ * move when the image loads, unless the row is too narrow for that height.
  */
-function getFrameStyle({width, height}, resolution) {
-  if (width && height) {
-    return {width, aspectRatio: width / height};
-  }
-  const aspectRatio = resolution ? resolution.width / resolution.height : 1;
-  const frameHeight = Math.min(height || DEFAULT_HEIGHT, MAX_HEIGHT);
-  return {width: width || frameHeight * aspectRatio, height: frameHeight};
+function getFrameSize({width, height}, naturalRatio = 1) {
+  const aspectRatio = width && height ? width / height : naturalRatio;
+  const requestedWidth = width || (height || DEFAULT_HEIGHT) * aspectRatio;
+  return {width: Math.min(requestedWidth, MAX_HEIGHT * aspectRatio), aspectRatio};
+}
+
+/** Two views, because Yoga derives a height from `aspectRatio` before it applies `maxWidth`. */
+function ImageFrame({size: {width, aspectRatio}, children}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, {width}]}>
+      <View style={[styles.content, {aspectRatio}]}>{children}</View>
+    </View>
+  );
 }
 
 /** Reserves the frame while the file is looked up. */
 export function InlineImagePlaceholder({width, height}) {
-  const styles = useStyles();
-  return <View style={[styles.frame, getFrameStyle({width, height}, null)]} />;
+  return <ImageFrame size={getFrameSize({width, height})} />;
 }
 
 /** An image inside a block. `width` and `height` are the link's size suffix, or null. */
 export function InlineImage({uri, label, width, height, onPress}) {
   const styles = useStyles();
+  const {assets} = useGraph();
   const {resolution, error} = useImageResolution({uri});
+  const naturalRatio = resolution?.height
+    ? resolution.width / resolution.height
+    : assets.aspectRatioByUri.get(uri);
+
+  useEffect(() => {
+    assets.setAspectRatio(uri, naturalRatio);
+  }, [assets, uri, naturalRatio]);
+
   if (error) {
     return <MediaCard icon="missingFile" title={label} detail="This image could not be shown" />;
   }
   return (
-    <Touchable
-      aria-label={`${label}, image`}
-      onPress={onPress}
-      style={[styles.frame, getFrameStyle({width, height}, resolution)]}>
-      <Image source={{uri}} resizeMode="contain" resizeMethod="resize" style={styles.image} />
-    </Touchable>
+    <ImageFrame size={getFrameSize({width, height}, naturalRatio)}>
+      <Touchable aria-label={`${label}, image`} onPress={onPress} style={styles.fill}>
+        <Image source={{uri}} resizeMode="contain" resizeMethod="resize" style={styles.fill} />
+      </Touchable>
+    </ImageFrame>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   frame: {
     maxWidth: '100%',
-    maxHeight: MAX_HEIGHT,
     marginVertical: 2,
     overflow: 'hidden',
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.card,
   },
-  image: {width: '100%', height: '100%'},
+  content: {width: '100%'},
+  fill: {position: 'absolute', inset: 0},
 }));

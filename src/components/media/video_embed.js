@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {ActivityIndicator, View} from 'react-native';
+import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {parseVideoMacro} from '../../format/video_links';
 import {createThemedStyles, useTheme} from '../../theme/theme';
@@ -20,6 +21,9 @@ function EmbeddedPlayer({video}) {
   const styles = useStyles();
   const [state, setState] = useState('idle');
   const loadPlayer = () => setState('loading');
+
+  // A covered screen stays mounted, and its player would keep playing with no visible control.
+  useFocusEffect(useCallback(() => () => setState('idle'), []));
 
   if (state === 'failed') {
     return (

@@ -11,6 +11,8 @@ import {Sheet} from './sheet';
 
 function describeStep({name, file}) {
   switch (name) {
+    case 'picking':
+      return {title: 'Insert media', message: 'Waiting for the file you choose.'};
     case 'denied':
       return {
         title: 'Larch cannot see your photos',
@@ -40,9 +42,10 @@ export function MediaSheet() {
   const sheetRef = useSheetRef();
   const mediaImport = useMediaImport(asset => sheetRef.current.hide(asset));
   const {step} = mediaImport;
+  const isCopying = step.name === 'copying';
 
   return (
-    <Sheet {...describeStep(step)} closable={step.name !== 'copying'} onClose={mediaImport.abandon}>
+    <Sheet {...describeStep(step)} closable={!isCopying} gestureEnabled={!isCopying}>
       {(step.name === 'choosing' || step.name === 'failed') && (
         <CellGroup>
           <Cell
@@ -71,7 +74,7 @@ export function MediaSheet() {
           <Button variant="secondary" label="Cancel" onPress={() => sheetRef.current.hide()} />
         </View>
       )}
-      {step.name === 'copying' && <LoadingState />}
+      {(step.name === 'picking' || isCopying) && <LoadingState />}
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
 import {APPLICATION_ID} from '../application';
 
@@ -21,6 +22,7 @@ export function WebPlayer({uri, style, onLoad, onError}) {
     <WebView
       source={{uri, headers: HEADERS}}
       containerStyle={style}
+      style={styles.webView}
       incognito
       allowsFullscreenVideo
       allowsInlineMediaPlayback
@@ -35,3 +37,8 @@ export function WebPlayer({uri, style, onLoad, onError}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The default is white, which flashes in the dark theme until the player has drawn.
+  webView: {backgroundColor: 'transparent'},
+});
