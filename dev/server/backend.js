@@ -9,7 +9,7 @@ import {createDiskFiles} from './disk_files';
 import {createSqliteDatabases} from './sqlite_databases';
 
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
-const FILE_METHODS = ['list', 'stat', 'read', 'writeAtomic', 'createDirectory', 'rename', 'delete'];
+const FILE_METHODS = ['list', 'stat', 'writeAtomic', 'createDirectory', 'rename', 'delete'];
 const DATABASE_METHODS = ['execute', 'executeBatch', 'close', 'delete'];
 const SERVED_PACKAGES = ['pdfjs-dist', '@fontsource-variable/inter'];
 const MODULES_DIRECTORY = path.resolve(__dirname, '../../node_modules');
@@ -24,13 +24,18 @@ function rejectForeignRequest(request, response, next) {
   }
 }
 
-/** Answers `{result}` or `{error}`. A missing file is no HTTP failure, so the status is 200. */
-async function sendOutcome(response, operation) {
+/** Resolves with `{result}` or `{error}`. */
+async function getOutcome(operation) {
   try {
-    response.json({result: await operation()});
+    return {result: await operation()};
   } catch (error) {
-    response.json({error: {message: error.message, code: error.code, path: error.path}});
+    return {error: {message: error.message, code: error.code, path: error.path}};
   }
+}
+
+/** A missing file is no HTTP failure, so the status is 200 for either outcome. */
+async function sendOutcome(response, operation) {
+  response.json(await getOutcome(operation));
 }
 
 /** Exposes each of `methods` of `service` as `POST /METHOD` with a JSON array of arguments. */
@@ -57,7 +62,13 @@ function createFilesRouter(rootDirectory, uploadDirectory) {
     }
   }
 
+  const readFiles = paths =>
+    Promise.all(paths.map(filePath => getOutcome(() => files.read(filePath))));
+
   return createMethodRouter(files, FILE_METHODS)
+    .post('/read', express.json(), async (request, response) => {
+      response.json(await readFiles(request.body));
+    })
     .put('/content/*segments', (request, response) =>
       sendOutcome(response, () => copyUpload(request, request.params.segments.join('/'))),
     )

@@ -3,9 +3,20 @@ import pLimit from 'p-limit';
 import {encodePath, validatePath} from '../../src/platform/file_paths';
 import {catchNotFound, FileError} from '../../src/storage/file_error';
 
-async function sendRequest(url, options) {
+async function fetchJson(url, options) {
   const response = await fetch(url, options);
-  const {result, error} = await response.json();
+  return response.json();
+}
+
+function postJson(url, value) {
+  return fetchJson(url, {
+    method: 'POST',
+    headers: {'Content-Type': 'application/json'},
+    body: JSON.stringify(value),
+  });
+}
+
+function unwrapOutcome({result, error}) {
   if (error) {
     throw error.path === undefined
       ? new Error(error.message)
@@ -15,12 +26,37 @@ async function sendRequest(url, options) {
 }
 
 function bindMethod(baseUrl, method) {
-  return (...args) =>
-    sendRequest(`${baseUrl}/${method}`, {
-      method: 'POST',
-      headers: {'Content-Type': 'application/json'},
-      body: JSON.stringify(args),
-    });
+  return async (...args) => unwrapOutcome(await postJson(`${baseUrl}/${method}`, args));
+}
+
+/** Unlike a timer, a message is not delayed in a background tab. */
+function waitForNextTask() {
+  const {port1, port2} = new MessageChannel();
+  return new Promise(resolve => {
+    port1.onmessage = resolve;
+    port2.postMessage(null);
+  }).finally(() => port1.close());
+}
+
+/** A request costs far more than reading a page, so the reads of one task share a request. */
+function createBatchedRead(baseUrl) {
+  let batch = null;
+
+  async function sendBatch(paths) {
+    await waitForNextTask();
+    batch = null;
+    return postJson(`${baseUrl}/read`, paths);
+  }
+
+  return async path => {
+    if (!batch) {
+      const paths = [];
+      batch = {paths, outcomes: sendBatch(paths)};
+    }
+    const index = batch.paths.push(path) - 1;
+    const outcomes = await batch.outcomes;
+    return unwrapOutcome(outcomes[index]);
+  };
 }
 
 /** Creates a `GraphFiles` over the directory that the backend serves at `baseUrl`. */
@@ -33,14 +69,14 @@ export function createRemoteFiles(baseUrl) {
   return {
     list: bindMethod(baseUrl, 'list'),
     stat: bindMethod(baseUrl, 'stat'),
-    read: bindMethod(baseUrl, 'read'),
+    read: createBatchedRead(baseUrl),
     writeAtomic: bindMethod(baseUrl, 'writeAtomic'),
     createDirectory: bindMethod(baseUrl, 'createDirectory'),
     rename: bindMethod(baseUrl, 'rename'),
     delete: bindMethod(baseUrl, 'delete'),
     async copyIn(sourceUri, path) {
       const source = await fetch(sourceUri);
-      await sendRequest(getUri(path), {method: 'PUT', body: await source.blob()});
+      unwrapOutcome(await fetchJson(getUri(path), {method: 'PUT', body: await source.blob()}));
     },
     getUri,
   };
