@@ -12,7 +12,8 @@ export default function buildPreview() {
   execFileSync(
     process.execPath,
     ['../scripts/expo.js', 'export', '--platform', 'web', '--output-dir', outputDirectory],
-    {cwd: PREVIEW_DIRECTORY, stdio: 'inherit'},
+    // Standard output stays free for the caller's results.
+    {cwd: PREVIEW_DIRECTORY, stdio: ['ignore', process.stderr, process.stderr]},
   );
   process.env.PREVIEW_BUILD_DIRECTORY = outputDirectory;
 }
