@@ -83,7 +83,7 @@ const App = types
 
       async resume() {
         self.clock.start();
-        await Promise.all([self.graphs.rescan(), self.graph?.rescan()]);
+        await Promise.all([self.graphs.rescan(), self.graph?.rescan({isResuming: true})]);
       },
     };
   });

@@ -32,6 +32,7 @@ export const Documents = types.model('Documents').extend(self => {
       queue,
       undoStack,
       getIndentUnit,
+      listDocuments: registry.listDocuments,
       updateIndex,
       takeUnsavedEdit,
     };
@@ -79,11 +80,14 @@ export const Documents = types.model('Documents').extend(self => {
     const unsavedEdits = await loadUnsavedEdits();
     const paths = unsavedEdits.map(({path}) => path);
     await registry.withDocuments(paths, openDocuments => {
-      unsavedEdits.forEach(({destinationPaths}, index) =>
-        openDocuments
-          .filter(({path}) => destinationPaths.includes(path))
-          .forEach(destination => openDocuments[index].waitForDestination(destination)),
-      );
+      unsavedEdits.forEach(({moves}, index) => {
+        for (const {destinationPath, ...texts} of moves) {
+          const destination = openDocuments.find(({path}) => path === destinationPath);
+          if (destination) {
+            openDocuments[index].waitForDestination({destination, ...texts});
+          }
+        }
+      });
       return Promise.all(openDocuments.map(openDocument => openDocument.flush()));
     });
   });
@@ -165,7 +169,14 @@ export const Documents = types.model('Documents').extend(self => {
       undo,
       redo,
       flushAll: () => runOnAllDocuments(openDocument => openDocument.flush()),
-      checkOutsideChanges: () => runOnAllDocuments(openDocument => openDocument.whenCurrent()),
+      /** Compares the content of `displayedDocuments`, or of all, and the metadata of the others. */
+      checkOutsideChanges(displayedDocuments = registry.listDocuments()) {
+        return runOnAllDocuments(openDocument =>
+          displayedDocuments.includes(openDocument)
+            ? openDocument.checkOutsideChange()
+            : openDocument.whenCurrent(),
+        );
+      },
       async close() {
         await runOnAllDocuments(openDocument => openDocument.close());
         isClosed = true;

@@ -31,10 +31,14 @@ export function createUndoableEdits({registry, undoStack, onStaleStep}) {
    * either page is saved. A termination at any point then leaves every block in at least one page,
    * even when blocks moved both ways.
    */
-  function saveMove(openDocuments) {
-    openDocuments
-      .slice(1)
-      .forEach((source, index) => source.waitForDestination(openDocuments[index]));
+  function saveMove(openDocuments, changes) {
+    const [destination, source] = openDocuments;
+    const {before, after} = changes[1];
+    source.waitForDestination({
+      destination,
+      beforeText: printRevision(before),
+      afterText: printRevision(after),
+    });
     const storeFunctions = openDocuments.map(openDocument => openDocument.captureUnsavedEdit());
     const moveStored = queue.enqueue('move', async () => {
       for (const storeEdit of storeFunctions) {
@@ -48,13 +52,13 @@ export function createUndoableEdits({registry, undoStack, onStaleStep}) {
   function applyChanges(openDocuments, changes) {
     changes.forEach(({after}, index) => openDocuments[index].setRevision(after));
     if (openDocuments.length > 1) {
-      saveMove(openDocuments);
+      saveMove(openDocuments, changes);
     }
   }
 
   /**
-   * Applies `edits`, `[{openDocument, document}]`, as one undo step and returns that step. Each file
-   * is written only after the one before it, so a move lists its destination first.
+   * Applies `edits`, `[{openDocument, document}]`, as one undo step and returns that step. Two edits
+   * are a move: first its destination, then its source, which is written only after the destination.
    */
   function applyEdit(edits, {selectionBefore = null, selectionAfter = null} = {}) {
     const openDocuments = edits.map(edit => edit.openDocument);

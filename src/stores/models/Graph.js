@@ -79,15 +79,20 @@ export const Graph = types
         await self.index.close();
       },
 
-      /** Looks for outside changes: the config and the open pages first, then the whole graph. */
-      async rescan() {
+      /**
+       * Looks for outside changes: the config and the open pages first, then the whole graph. Open
+       * pages are read even when mtime and size are equal; with `isResuming`, only displayed ones.
+       */
+      async rescan({isResuming = false} = {}) {
         const directory = await self.files.stat('').catch(() => null);
         self.setMissing(directory === null);
         if (self.isMissing) {
           return;
         }
         await runExclusively(reloadConfig);
-        await self.documents.checkOutsideChanges();
+        await self.documents.checkOutsideChanges(
+          isResuming ? self.editor.displayedDocuments : undefined,
+        );
         self.assets.invalidate();
         await self.index.synchronize();
         await self.journals.refresh();

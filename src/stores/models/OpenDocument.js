@@ -1,5 +1,6 @@
 import debounce from 'lodash/debounce';
 import noop from 'lodash/noop';
+import partition from 'lodash/partition';
 import {reaction, when} from 'mobx';
 import {getEnv} from 'mobx-state-tree';
 
@@ -29,7 +30,7 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
     },
   }))
   .actions(self => {
-    const {files, queue, takeUnsavedEdit} = getEnv(self);
+    const {files, queue, undoStack, listDocuments, takeUnsavedEdit} = getEnv(self);
     const enqueue = task => queue.enqueue(self.path, task);
     const scheduleSave = debounce(() => self.flush(), SAVE_DELAY_MS, {maxWait: MAX_SAVE_DELAY_MS});
     const scheduleRetry = debounce(() => self.flush(), RETRY_DELAY_MS);
@@ -112,8 +113,13 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
         }),
 
       keepMine: () => resolveConflict(({mine}) => mine),
-      keepTheirs: () => resolveConflict(({theirs}) => theirs),
       keepBoth: () => resolveConflict(texts => mergeTexts(texts, self.document.format)),
+
+      /** Discards the unsaved edits. Blocks that were moved here return to their pages first. */
+      async keepTheirs() {
+        await Promise.all(listDocuments().map(source => source.revertMovesTo(self)));
+        await resolveConflict(({theirs}) => theirs);
+      },
 
       /**
        * Returns a function that stores the present text for the next start, and never rejects: after
@@ -136,24 +142,43 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
         lastMoveStored = moveStored;
       },
 
-      /** Holds this document's writes back until `destination` is saved. */
-      waitForDestination(destination) {
+      /** Adds `move` to `pendingMoves`, which holds writes back until its destination is saved. */
+      waitForDestination(move) {
+        const {destination} = move;
         if (destination.isWaitingFor(self)) {
           // Blocks moved both ways. One file must go first; the stored moves protect the other.
-          destination.setDestinations([]);
+          destination.setPendingMoves([]);
         }
-        self.destinations = [...self.destinations, destination];
+        self.pendingMoves = [...self.pendingMoves, move];
         when(
           () => !destination.hasUnsavedEdits,
           () => {
-            self.setDestinations(self.destinations.filter(other => other !== destination));
+            self.setPendingMoves(self.pendingMoves.filter(other => other !== move));
             self.flush();
           },
         );
       },
 
-      setDestinations(destinations) {
-        self.destinations = destinations;
+      setPendingMoves(pendingMoves) {
+        self.pendingMoves = pendingMoves;
+      },
+
+      /** Takes back the blocks of the pending moves to `destination`, and keeps later edits. */
+      async revertMovesTo(destination) {
+        const [moves, otherMoves] = partition(
+          self.pendingMoves,
+          move => move.destination === destination,
+        );
+        if (moves.length === 0) {
+          return;
+        }
+        const revertMove = (mine, {beforeText, afterText}) =>
+          mergeTexts({base: afterText, mine, theirs: beforeText}, self.document.format);
+        self.loadText(moves.reduceRight(revertMove, self.getPendingText()));
+        self.editCount += 1;
+        self.pendingMoves = otherMoves;
+        undoStack.removePath(self.path);
+        await self.flush();
       },
 
       /** Saves a last time and stops retrying; what is unwritten resumes with the graph. */

@@ -30,8 +30,11 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
     conflict: null,
     /** The last text of a file that another program deleted or renamed while it was open. */
     removedText: null,
-    /** Documents that received blocks from this one and are not written yet. */
-    destinations: [],
+    /**
+     * `{destination, beforeText, afterText}` for each move of blocks to a document that is not
+     * written yet, with this document's text before and after the move.
+     */
+    pendingMoves: [],
   }))
   .views(self => ({
     get existsOnDisk() {
@@ -42,10 +45,17 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
       return self.savedEditCount !== self.editCount;
     },
 
+    get destinations() {
+      return self.pendingMoves.map(({destination}) => destination);
+    },
+
     /** Returns the record from which the next start can resume the edit that gave `text`. */
     getUnsavedEdit(text = self.getPendingText()) {
-      const destinationPaths = self.destinations.map(destination => destination.path);
-      return {path: self.path, baseText: self.baseFile.text, text, destinationPaths};
+      const moves = self.pendingMoves.map(({destination, ...texts}) => ({
+        destinationPath: destination.path,
+        ...texts,
+      }));
+      return {path: self.path, baseText: self.baseFile.text, text, moves};
     },
   }))
   .actions(self => {

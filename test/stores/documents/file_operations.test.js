@@ -1,10 +1,9 @@
 import {printDocument} from '../../../src/format/document';
-import {openTestPage, PAGE_PATH, readHistoryTexts, stopTimers} from '../../support/open_test_page';
+import {openTestPage, PAGE_PATH, readHistoryTexts} from '../../support/open_test_page';
+import {setCurrentTime} from '../../support/set_current_time';
 
 const COPY_PATH = 'pages/Kiln.sync-conflict-20250312-101500-ABCDEFG.md';
 const ID_LINE = '  id:: 65f0c0de-0000-4000-8000-000000000001\n';
-
-afterEach(() => jest.useRealTimers());
 
 describe('operations on whole files', () => {
   test('createFile refuses an existing file', async () => {
@@ -103,10 +102,10 @@ describe('page history', () => {
 
   test('starts a new version after five minutes of editing', async () => {
     const {graph, page, addBlock} = await openTestPage('- a\n');
-    stopTimers();
+    setCurrentTime('2025-03-12T10:00');
     addBlock('b');
     await page.flush();
-    jest.setSystemTime(Date.now() + 6 * 60 * 1000);
+    jest.setSystemTime(new Date('2025-03-12T10:06'));
     addBlock('c');
     await page.flush();
     expect(await readHistoryTexts(graph)).toEqual(['- a\n- b\n- c\n', '- a\n- b\n', '- a\n']);

@@ -15,6 +15,13 @@ async function openConflictedPage() {
   return testPage;
 }
 
+async function openPageWithEqualMetadata() {
+  const testPage = await openTestPage('- a\n');
+  const {mtime} = testPage.page.baseFile;
+  testPage.graphFiles.setText(`Notes/${PAGE_PATH}`, '- b\n', {mtime});
+  return testPage;
+}
+
 describe('without unsaved edits', () => {
   test('resuming reloads the page and keeps its keys', async () => {
     const {app, page, writePage} = await openTestPage('- a\n- b\n');
@@ -24,10 +31,23 @@ describe('without unsaved edits', () => {
     expect(page.document.blocks).toEqual([first, {...second, source: '- b edited\n'}]);
   });
 
-  test('resuming reads no unchanged file', async () => {
-    const {documents, graphFiles} = await openTestPage('- a\n');
-    await documents.checkOutsideChanges();
-    expect(graphFiles.listCalledPaths('read')).toEqual([]);
+  test('resuming reads no unchanged page that is not displayed', async () => {
+    const {app, graphFiles} = await openTestPage('- a\n');
+    await app.resume();
+    expect(graphFiles.listCalledPaths('read')).not.toContain(`Notes/${PAGE_PATH}`);
+  });
+
+  test('resuming reloads a displayed page whose mtime and size are equal', async () => {
+    const {app, graph, page} = await openPageWithEqualMetadata();
+    graph.editor.setDisplayedOutline([page]);
+    await app.resume();
+    expect(printDocument(page.document)).toBe('- b\n');
+  });
+
+  test('Rescan reloads any open page whose mtime and size are equal', async () => {
+    const {graph, page} = await openPageWithEqualMetadata();
+    await graph.rescan();
+    expect(printDocument(page.document)).toBe('- b\n');
   });
 
   test('opening the page again reloads it', async () => {

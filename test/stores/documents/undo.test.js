@@ -157,3 +157,36 @@ describe('a move across pages', () => {
     expect([page.hasUnsavedEdits, other.hasUnsavedEdits]).toEqual([false, false]);
   });
 });
+
+describe('Reload on the destination of a move', () => {
+  async function moveIntoConflict() {
+    const testPages = await openTwoPages();
+    testPages.writeFile(OTHER_PATH, '* y\n');
+    moveFirstBlock(testPages.documents, testPages.page, testPages.other);
+    await testPages.documents.flushAll();
+    return testPages;
+  }
+
+  test('returns the blocks to their page', async () => {
+    const {documents, other, readBoth} = await moveIntoConflict();
+    await other.keepTheirs();
+    await documents.flushAll();
+    expect(readBoth()).toEqual(['- a\n- b\n', '* y\n']);
+  });
+
+  test('keeps later edits of that page', async () => {
+    const {documents, other, readBoth, typeInBlock} = await moveIntoConflict();
+    typeInBlock(0, 'b edited');
+    await other.keepTheirs();
+    await documents.flushAll();
+    expect(readBoth()).toEqual(['- a\n- b edited\n', '* y\n']);
+  });
+
+  test('returns the blocks after a restart', async () => {
+    const testPages = await moveIntoConflict();
+    const {documents} = await restartApp(testPages);
+    await documents.conflictedDocuments[0].keepTheirs();
+    await documents.flushAll();
+    expect(testPages.readBoth()).toEqual(['- a\n- b\n', '* y\n']);
+  });
+});
