@@ -80,10 +80,10 @@ export const Editor = EditorUndo.named('Editor').actions(self => {
       }
     },
 
-    /** Splits the block, or breaks the line where a block cannot be split. */
+    /** Accepts the completion that is being typed, or else splits the block. */
     pressEnter() {
-      if (self.mode === 'text' && !self.runCommand(splitBlock)) {
-        self.replaceText(self.selection.start, self.selection.end, '\n');
+      if (self.mode === 'text' && !getParent(self).suggestions.acceptCompletion()) {
+        self.runCommand(splitBlock);
       }
     },
 

@@ -9,7 +9,12 @@ import {addProperty} from '../outline/add_property';
 import {ensureBlockId} from '../outline/ensure_block_id';
 import {findCompletion} from '../outline/find_completion';
 import {insertTemplate} from '../outline/insert_template';
+import {referenceBlock} from '../outline/reference_block';
 import {findBlockIndex} from '../outline/tree';
+
+// A tag or a property value is complete as typed, so Enter after it starts a new block.
+const KINDS_ACCEPTED_BY_ENTER = ['page', 'block', 'propertyKey', 'command'];
+const CLOSING_BRACKETS_PATTERN = /(?:\]\]|\)\))$/;
 
 function formatTag(title, format) {
   const isOneWord = matchReferenceAt(`#${title}`, 0, format)?.target === title;
@@ -19,6 +24,10 @@ function formatTag(title, format) {
 /** Autocomplete in the editor: what is being typed, its candidates, and the edit that each makes. */
 export const Suggestions = types
   .model('Suggestions')
+  .volatile(() => ({
+    /** `{query, choose}` of the first suggestion on screen, or null. */
+    defaultChoice: null,
+  }))
   .views(self => ({
     /** The result of `findCompletion` at the editor's caret, or null. */
     get completion() {
@@ -29,6 +38,10 @@ export const Suggestions = types
       const completion = findCompletion(text, selection.end, openDocument.document.format);
       // Tapping into a block that ends with a tag is not typing that tag.
       return openDocument.draft || completion?.query === '' ? completion : null;
+    },
+
+    get isAcceptedByEnter() {
+      return KINDS_ACCEPTED_BY_ENTER.includes(self.completion?.kind);
     },
   }))
   .actions(self => {
@@ -41,16 +54,62 @@ export const Suggestions = types
       }
     }
 
-    function restoreTypedText(reference, typedText) {
+    /** The id and the reference are one undo step, so that Undo leaves no broken reference. */
+    function referenceOnEditedPage(locator, id) {
       const {editor} = getGraph();
+      const {start, end} = self.completion;
+      const caretOffset = editor.selection.end;
+      editor.setTextSelection(start, end);
+      const isReferenced = editor.runCommand(referenceBlock, {locator, id}) !== null;
+      if (!isReferenced) {
+        editor.setTextSelection(caretOffset, caretOffset);
+      }
+      return isReferenced;
+    }
+
+    /** Writes the reference at once, so that typing can continue, and reverts it on a failure. */
+    async function referenceOnOtherPage(locator, id) {
+      const {documents, editor} = getGraph();
+      const typedText = editor.text.slice(self.completion.start, self.completion.end);
+      const reference = `((${id}))`;
+      replaceCompletion(reference);
+      const isReferenced = (await documents.editBlock(locator, ensureBlockId, {id})) !== null;
       const start = editor.text.indexOf(reference);
-      if (start !== -1) {
+      if (!isReferenced && start !== -1) {
         editor.replaceText(start, start + reference.length, typedText);
       }
+      return isReferenced;
     }
 
     return {
       replaceCompletion,
+
+      setDefaultChoice(defaultChoice) {
+        self.defaultChoice = defaultChoice;
+      },
+
+      /**
+       * Handles Enter: chooses the first suggestion, or else moves the caret past the closing
+       * brackets. Returns false when neither applies.
+       */
+      acceptCompletion() {
+        if (!self.isAcceptedByEnter) {
+          return false;
+        }
+        const {editor} = getGraph();
+        const {query, end} = self.completion;
+        if (self.defaultChoice?.query === query) {
+          self.defaultChoice.choose();
+          return true;
+        }
+        const isClosed = CLOSING_BRACKETS_PATTERN.test(
+          editor.text.slice(editor.selection.end, end),
+        );
+        if (isClosed) {
+          editor.replaceText(end, end, '');
+        }
+        return isClosed;
+      },
 
       /** Resolves with the rows of `index.suggestPages`, then `{title, isNew}` for an unknown name. */
       async listPages(query) {
@@ -105,21 +164,19 @@ export const Suggestions = types
         );
       },
 
-      /**
-       * Writes the reference at once, so that typing can continue after it, and then saves the id
-       * on `indexedBlock`. The reference is taken back when that block has changed.
-       */
+      /** Writes a reference to `indexedBlock`, which gains an id if it has none. */
       async chooseBlock(indexedBlock) {
-        const {documents, editor} = getGraph();
         if (!self.completion) {
           return;
         }
-        const typedText = editor.text.slice(self.completion.start, self.completion.end);
-        const existingId = getBlockFields(indexedBlock).id;
-        const id = existingId ?? createUuid();
-        replaceCompletion(`((${id}))`);
-        if (!existingId && !(await documents.editBlock(indexedBlock, ensureBlockId, {id}))) {
-          restoreTypedText(`((${id}))`, typedText);
+        const {id} = getBlockFields(indexedBlock);
+        if (id) {
+          replaceCompletion(`((${id}))`);
+          return;
+        }
+        const isOnEditedPage = indexedBlock.path === getGraph().editor.openDocument.path;
+        const createReference = isOnEditedPage ? referenceOnEditedPage : referenceOnOtherPage;
+        if (!(await createReference(indexedBlock, createUuid()))) {
           showNotice('That block has changed. Search for it again.');
         }
       },

@@ -66,6 +66,19 @@ test('choosing a block of the edited page adds its id and the reference', async 
   expect(await readSavedFile()).toMatch(/^- a \(\((.{36})\)\)\n- glaze\n {2}id:: \1\n$/);
 });
 
+test('Undo after choosing a block of the edited page removes the reference with the id', async () => {
+  const {suggestions, editor, readSavedFile} = await typeInGraph(' ((glaze', {}, '- a\n- glaze\n');
+  await suggestions.chooseBlock((await suggestions.listBlocks('glaze'))[0]);
+  await editor.undo();
+  expect(await readSavedFile()).toBe('- a ((glaze))\n- glaze\n');
+});
+
+test('Enter before any suggestion is shown keeps the typed name and the block', async () => {
+  const {typeText, readSavedFile} = await typeInGraph(' [[ki');
+  typeText('\n b');
+  expect(await readSavedFile()).toBe('- a [[ki]] b\n');
+});
+
 test('text typed while the id is being saved follows the reference', async () => {
   const {suggestions, editor, typeText} = await typeInGraph(' ((glaze', {
     'pages/Kiln.md': '- glaze\n',

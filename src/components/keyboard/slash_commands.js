@@ -1,5 +1,6 @@
 import {addDays} from 'date-fns/addDays';
 import {lightFormat} from 'date-fns/lightFormat';
+import partition from 'lodash/partition';
 import {formatJournalTitle} from '../../format/journal_dates';
 import {insertCodeBlock} from '../../outline/insert_code_block';
 import {formatLocalDate, parseLocalDate} from '../../utils/local_date';
@@ -66,15 +67,21 @@ const BUILT_IN_COMMANDS = [
   {label: 'Property', icon: 'property', perform: startProperty},
 ];
 
-function matchesTerms({label, keywords = ''}, terms) {
-  const words = ` ${normalizeSearchText(label)} ${keywords}`;
+function matchesTerms(text, terms) {
+  const words = ` ${normalizeSearchText(text)}`;
   return terms.every(term => words.includes(` ${term}`));
 }
 
-/** Returns the actions of `/query`: those with a word that starts with each of its terms. */
+/**
+ * Returns the actions of `/query`: those with a word that starts with each of its terms. A match
+ * in the label precedes one that needs the keywords.
+ */
 export function listSlashCommands(query, templates, graph) {
   const terms = splitSearchTerms(query);
-  return [...BUILT_IN_COMMANDS, ...templates.map(createTemplateAction)].filter(
-    action => matchesTerms(action, terms) && isActionEnabled(action, graph),
+  const actions = [...BUILT_IN_COMMANDS, ...templates.map(createTemplateAction)].filter(
+    action =>
+      matchesTerms(`${action.label} ${action.keywords ?? ''}`, terms) &&
+      isActionEnabled(action, graph),
   );
+  return partition(actions, ({label}) => matchesTerms(label, terms)).flat();
 }

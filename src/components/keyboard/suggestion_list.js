@@ -1,25 +1,52 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useLayoutEffect, useRef} from 'react';
 import {ScrollView, View, useWindowDimensions} from 'react-native';
+import {observer} from 'mobx-react-lite';
 import {createThemedStyles} from '../../theme/theme';
 import {CONTENT_COLUMN, MARGIN, MIN_TOUCH_SIZE} from '../../theme/tokens';
+import {useGraph} from '../app_context';
 import {Text} from '../common/text';
 
 // Part of a row shows that the list scrolls. A small screen keeps room for the edited line.
 const MAX_HEIGHT = MIN_TOUCH_SIZE * 3.75;
 const MAX_HEIGHT_RATIO = 0.2;
 
-/** Shows `rows`, or else `emptyMessage`, or else nothing. A new `query` scrolls to the first row. */
-export function SuggestionList({query, rows, emptyMessage}) {
+/**
+ * Shows `items` by `renderItem(item, onPress)`, or else `emptyMessage`, or else nothing. A tap
+ * calls `onChoose(item)`, as Enter does for the first item unless `isFirstItemStale`. A new `query`
+ * scrolls to the first row.
+ */
+export const SuggestionList = observer(function SuggestionList({
+  query,
+  items,
+  renderItem,
+  onChoose,
+  emptyMessage,
+  isFirstItemStale = false,
+}) {
   const styles = useStyles();
+  const {suggestions} = useGraph();
   const {height} = useWindowDimensions();
   const scrollViewRef = useRef(null);
   useEffect(() => {
     scrollViewRef.current?.scrollTo({y: 0, animated: false});
   }, [query]);
 
-  if (rows.length === 0 && !emptyMessage) {
+  const hasDefaultChoice = suggestions.isAcceptedByEnter && items.length > 0 && !isFirstItemStale;
+  useLayoutEffect(() => {
+    if (hasDefaultChoice) {
+      suggestions.setDefaultChoice({query, choose: () => onChoose(items[0])});
+      return () => suggestions.setDefaultChoice(null);
+    }
+  }, [suggestions, hasDefaultChoice, query, items, onChoose]);
+
+  if (items.length === 0 && !emptyMessage) {
     return null;
   }
+  const rows = items.map((item, index) => (
+    <View key={index} style={index === 0 && hasDefaultChoice && styles.defaultRow}>
+      {renderItem(item, () => onChoose(item))}
+    </View>
+  ));
   return (
     <View aria-label="Suggestions" style={styles.panel}>
       <ScrollView
@@ -36,9 +63,10 @@ export function SuggestionList({query, rows, emptyMessage}) {
       </ScrollView>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   panel: {borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface},
+  defaultRow: {backgroundColor: colors.accentTint},
   message: {...CONTENT_COLUMN, paddingHorizontal: MARGIN, paddingVertical: 12},
 }));

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react-lite';
-import {splitSearchTerms} from '../../utils/search_text';
+import {normalizeSearchText, splitSearchTerms} from '../../utils/search_text';
 import {useGraph} from '../app_context';
 import {BlockSummary} from '../content/block_summary';
 import {useIndexQuery} from '../hooks/use_index_query';
@@ -11,22 +11,29 @@ import {SuggestionList} from './suggestion_list';
 import {SuggestionRow} from './suggestion_row';
 import {useActionContext} from './use_action_context';
 
+/**
+ * Loads `listItems(query)`, and returns `error` and props for SuggestionList. The items of an
+ * earlier query stay on screen meanwhile; the first is stale unless `getText(item)` still matches.
+ */
+function useSuggestedItems(listItems, query, getText) {
+  const {data: items = [], isLoading, error} = useIndexQuery(() => listItems(query), [query]);
+  const matchesQuery = item =>
+    splitSearchTerms(query).every(term => normalizeSearchText(getText(item)).includes(term));
+  const isFirstItemStale =
+    isLoading && items.length > 0 && (items[0].isNew || !matchesQuery(items[0]));
+  return {error, listProps: {query, items, isFirstItemStale}};
+}
+
 function PageSuggestions({completion: {kind, query}, terms}) {
   const {suggestions} = useGraph();
-  const {data: pages = []} = useIndexQuery(() => suggestions.listPages(query), [query]);
-  const rows = pages.map(page => (
-    <PageSuggestionRow
-      key={page.pageKey}
-      page={page}
-      terms={terms}
-      isTag={kind === 'tag'}
-      onPress={() => suggestions.choosePage(page.title)}
-    />
-  ));
+  const {listProps} = useSuggestedItems(suggestions.listPages, query, page => page.title);
   return (
     <SuggestionList
-      query={query}
-      rows={rows}
+      {...listProps}
+      renderItem={(page, onPress) => (
+        <PageSuggestionRow page={page} terms={terms} isTag={kind === 'tag'} onPress={onPress} />
+      )}
+      onChoose={page => suggestions.choosePage(page.title)}
       emptyMessage={kind === 'page' && 'Type the name of a page'}
     />
   );
@@ -34,23 +41,23 @@ function PageSuggestions({completion: {kind, query}, terms}) {
 
 function BlockSuggestions({completion: {query}, terms}) {
   const {suggestions} = useGraph();
-  const {data: blocks = [], error} = useIndexQuery(() => suggestions.listBlocks(query), [query]);
-  const rows = blocks.map(block => (
-    <SuggestionRow
-      key={block.key}
-      icon="blockReference"
-      detail={block.pageTitle}
-      onPress={() => suggestions.chooseBlock(block)}>
-      <View style={styles.summary}>
-        <BlockSummary block={block} numberOfLines={1} highlightTerms={terms} />
-      </View>
-    </SuggestionRow>
-  ));
+  const {listProps, error} = useSuggestedItems(
+    suggestions.listBlocks,
+    query,
+    block => block.source,
+  );
   const emptyMessage = terms.length === 0 ? 'Type to search for a block' : 'No matching blocks';
   return (
     <SuggestionList
-      query={query}
-      rows={rows}
+      {...listProps}
+      renderItem={(block, onPress) => (
+        <SuggestionRow icon="blockReference" detail={block.pageTitle} onPress={onPress}>
+          <View style={styles.summary}>
+            <BlockSummary block={block} numberOfLines={1} highlightTerms={terms} />
+          </View>
+        </SuggestionRow>
+      )}
+      onChoose={suggestions.chooseBlock}
       emptyMessage={error ? 'Search is unavailable' : emptyMessage}
     />
   );
@@ -58,17 +65,22 @@ function BlockSuggestions({completion: {query}, terms}) {
 
 function PropertyKeySuggestions({completion: {query}, terms}) {
   const {suggestions} = useGraph();
-  const {data: keys = []} = useIndexQuery(() => suggestions.listPropertyKeys(query), [query]);
-  const rows = keys.map(({key, isNew}) => (
-    <SuggestionRow
-      key={key}
-      icon={isNew ? 'add' : 'property'}
-      label={isNew ? `New property “${key}”` : key}
-      terms={isNew ? undefined : terms}
-      onPress={() => suggestions.choosePropertyKey(key)}
+  const {listProps} = useSuggestedItems(suggestions.listPropertyKeys, query, ({key}) => key);
+  return (
+    <SuggestionList
+      {...listProps}
+      renderItem={({key, isNew}, onPress) => (
+        <SuggestionRow
+          icon={isNew ? 'add' : 'property'}
+          label={isNew ? `New property “${key}”` : key}
+          terms={isNew ? undefined : terms}
+          onPress={onPress}
+        />
+      )}
+      onChoose={({key}) => suggestions.choosePropertyKey(key)}
+      emptyMessage="Type the name of a property"
     />
-  ));
-  return <SuggestionList query={query} rows={rows} emptyMessage="Type the name of a property" />;
+  );
 }
 
 function PropertyValueSuggestions({completion: {key, query}, terms}) {
@@ -77,36 +89,35 @@ function PropertyValueSuggestions({completion: {key, query}, terms}) {
     () => suggestions.listPropertyValues(key, query),
     [key, query],
   );
-  const rows = values.map(value => (
-    <SuggestionRow
-      key={value}
-      icon="property"
-      label={value}
-      terms={terms}
-      onPress={() => suggestions.replaceCompletion(value)}
+  return (
+    <SuggestionList
+      query={query}
+      items={values}
+      renderItem={(value, onPress) => (
+        <SuggestionRow icon="property" label={value} terms={terms} onPress={onPress} />
+      )}
+      onChoose={suggestions.replaceCompletion}
     />
-  ));
-  return <SuggestionList query={query} rows={rows} />;
+  );
 }
 
 function CommandSuggestions({completion: {query}, terms}) {
   const context = useActionContext();
   const {graph} = context;
   const {data: templates = []} = useIndexQuery(() => graph.index.listTemplates(), []);
-  const rows = listSlashCommands(query, templates, graph).map((action, index) => (
-    <SuggestionRow
-      key={index}
-      icon={action.icon}
-      label={action.label}
-      detail={action.detail}
-      terms={terms}
-      onPress={() => {
+  return (
+    <SuggestionList
+      query={query}
+      items={listSlashCommands(query, templates, graph)}
+      renderItem={({icon, label, detail}, onPress) => (
+        <SuggestionRow icon={icon} label={label} detail={detail} terms={terms} onPress={onPress} />
+      )}
+      onChoose={action => {
         graph.suggestions.replaceCompletion('');
         action.perform(context);
       }}
     />
-  ));
-  return <SuggestionList query={query} rows={rows} />;
+  );
 }
 
 const COMPONENT_BY_KIND = {

@@ -108,6 +108,43 @@ describe('suggestions', () => {
     expect(getInputText()).toBe('a #陶器 ');
   });
 
+  async function typeAndPressEnter(text, caretOffset) {
+    const journal = await editBlock('- a\n- #clay [[Kiln]]\n');
+    sendText(text, caretOffset);
+    await advanceTime(0);
+    fireEvent(getInput(), 'submitEditing');
+    return journal;
+  }
+
+  test('give their first page to Enter', async () => {
+    await typeAndPressEnter('a [[ki]]', 6);
+    expect(getInputText()).toBe('a [[Kiln]]');
+  });
+
+  test('give their first command to Enter', async () => {
+    await typeAndPressEnter('a /task');
+    expect(getInputText()).toBe('LATER a ');
+  });
+
+  test('do not give Enter a page that only an earlier query matched', async () => {
+    await editBlock('- a\n- [[Kiln]]\n');
+    sendText('a [[ki]]', 6);
+    await advanceTime(0);
+    sendText('a [[kit]]', 7);
+    fireEvent(getInput(), 'submitEditing');
+    expect(getInputText()).toBe('a [[kit]]');
+  });
+
+  test('leave Enter after a tag to start a new block', async () => {
+    const {readJournal} = await typeAndPressEnter('a #cl');
+    expect(await readJournal()).toBe('- a #cl\n-\n- #clay [[Kiln]]\n');
+  });
+
+  test('list a command whose name matches before one whose keyword does', async () => {
+    await typeAndPressEnter('a /tod');
+    expect(getInputText()).toMatch(/^a \[\[.+\]\]$/);
+  });
+
   test('open for full-width brackets', async () => {
     await editBlock('- a\n');
     sendText('a【');
