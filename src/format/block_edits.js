@@ -3,7 +3,7 @@ import {parseLayout} from './block_layout';
 import {joinSourceLines, replaceSourceContent, splitSourceLines} from './block_lines';
 import {createBlockKey} from './document';
 import {extractEditableText, replaceEditableText} from './editable_text';
-import {setContentProperty} from './property_edits';
+import {addContentProperties, setContentProperty} from './property_edits';
 import {getRegionCloser} from './regions';
 import {getSyntax, readBlockPrefix} from './syntax';
 
@@ -35,12 +35,26 @@ export function setBlockProperty(block, key, value, pageDocument) {
   return setBlockContent(block, content, pageDocument);
 }
 
-/** Closes a code fence, `#+BEGIN` block or formula that could absorb later blocks. */
-export function closeOpenRegions(content, format) {
+/** Adds a line for each `{key, value}` of `entries`, and keeps earlier lines of the same key. */
+export function addBlockProperties(block, entries, pageDocument) {
+  const content = addContentProperties(getBlockFields(block).content, entries, block);
+  return setBlockContent(block, content, pageDocument);
+}
+
+/** The first open region would extend to the last line, and so contain the later openers. */
+function findMissingCloser(content, format) {
   const {unclosedOpeners} = parseLayout(content, {format, isPreamble: false});
-  // The first region then extends to the last line, and so contains the later openers.
-  const closer = unclosedOpeners.map(getRegionCloser).find(Boolean);
-  return closer ? `${content.trimEnd()}\n${closer}` : content;
+  return unclosedOpeners.map(getRegionCloser).find(Boolean);
+}
+
+/**
+ * Closes a code fence, `#+BEGIN` block or formula that could absorb later blocks, unless it was
+ * already open in `previousContent`.
+ */
+export function closeOpenRegions(content, format, previousContent = '') {
+  const closer = findMissingCloser(content, format);
+  const isNewlyOpen = closer && closer !== findMissingCloser(previousContent, format);
+  return isNewlyOpen ? `${content.trimEnd()}\n${closer}` : content;
 }
 
 /** Returns the whitespace before a Markdown bullet, or the stars of an Org headline. */
@@ -49,7 +63,7 @@ export function getBlockIndent(block) {
 }
 
 /** Returns the indent of a block at `depth` in a document that is evenly indented. */
-export function getDefaultIndent(depth, {format, indentUnit}) {
+function getDefaultIndent(depth, {format, indentUnit}) {
   return format === 'org' ? '*'.repeat(depth + 1) : indentUnit.repeat(depth);
 }
 

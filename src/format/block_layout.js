@@ -26,7 +26,7 @@ const OPENER_PATTERNS = {
   org: createOpenerPattern(`${REGION_OPENERS.org}|${DRAWER_OPENER}`),
 };
 
-const PLANNING_LINE = /^[ \t]*(?:SCHEDULED|DEADLINE|CLOSED): /;
+export const PLANNING_LINE = /^[ \t]*(?:SCHEDULED|DEADLINE|CLOSED): /;
 const PLANNING_ENTRY = /(SCHEDULED|DEADLINE): +(<[^<>]*>)|CLOSED: +\[[^[\]]*\]/g;
 const QUOTE_LINE = /^[ \t]*>/;
 const LIST_LINE = /^[ \t]*(?:[*+]|\d+\.) /;
@@ -34,9 +34,22 @@ const DRAWER_END = /^[ \t]*:END:[ \t]*$/i;
 
 export const isDisplayedKind = kind => kind === 'text' || kind === 'region';
 
+/** Whether a line of `kind` holds dates or properties. */
+export const isMetadataKind = kind =>
+  kind === 'planning' || kind === 'property' || kind === 'delimiter';
+
+/** Returns the index of the first line from `lineIndex` on that is not a date or property line. */
+export function skipMetadataLines(kinds, lineIndex) {
+  let index = lineIndex;
+  while (isMetadataKind(kinds[index])) {
+    index += 1;
+  }
+  return index;
+}
+
 export const isBlankLine = line => line.trim() === '';
 
-/** Returns the `{key, value, form, lineIndex, valueStart}` on a line in `form`, or null. */
+/** Returns the `{key, rawKey, value, form, lineIndex, valueStart}` on a line in `form`, or null. */
 export function readProperty(line, form, lineIndex) {
   const match = PROPERTY_PATTERNS[form].exec(line);
   if (!match || !isValidPropertyKey(match[1])) {
@@ -44,7 +57,14 @@ export function readProperty(line, form, lineIndex) {
   }
   const valueStart = match[0].length;
   const value = line.slice(valueStart).trimEnd();
-  return {key: normalizePropertyKey(match[1]), value, form, lineIndex, valueStart};
+  return {
+    key: normalizePropertyKey(match[1]),
+    rawKey: match[1],
+    value,
+    form,
+    lineIndex,
+    valueStart,
+  };
 }
 
 function addProperty(layout, property) {

@@ -1,4 +1,9 @@
-import {LINE_ENDING, getLengthBeforeEnding, hasLineEnding} from './line_endings';
+import {
+  LINE_ENDING,
+  getLengthBeforeEnding,
+  hasLineEnding,
+  splitLinesWithEndings,
+} from './line_endings';
 import {countLeadingCharacters, getSyntax, readBlockPrefix} from './syntax';
 
 // Converts between a block's source and its content: the text without the bullet, the
@@ -26,7 +31,7 @@ export function getBlockContent(block) {
 
 /** Returns `{prefix, text, ending}` for each line; their concatenation is the block's source. */
 export function splitSourceLines(block) {
-  const rawLines = block.source.match(/[^\r\n]*(?:\r\n?|\n)|[^\r\n]+/g) ?? [''];
+  const rawLines = splitLinesWithEndings(block.source);
   const texts = getBlockContent(block).split('\n');
   return rawLines.map((rawLine, index) => {
     const textEnd = getLengthBeforeEnding(rawLine);

@@ -2,7 +2,7 @@ import {parseHead} from './block_fields';
 import {isBlankLine, parseLayout} from './block_layout';
 import {LINE_ENDING} from './line_endings';
 import {isHiddenProperty} from './properties';
-import {findBodyIndex, getPropertyLineIndexes, setContentProperty} from './property_edits';
+import {addContentProperties, findBodyIndex, getPropertyLineIndexes} from './property_edits';
 
 // The editor shows a block's content without hidden properties, logbook and trailing blank lines.
 // `context` is `{format, isPreamble}`; a block serves as one.
@@ -64,10 +64,8 @@ function restoreAtOldPositions(newLines, {visibleLines, hiddenLines}) {
 }
 
 function restoreAtStandardPositions(text, {hiddenLines, hiddenProperties}, context) {
-  const content = hiddenProperties.reduce(
-    (result, {key, value}) => setContentProperty(result, key, value, context),
-    text,
-  );
+  const entries = hiddenProperties.map(({rawKey, value}) => ({key: rawKey, value}));
+  const content = addContentProperties(text, entries, context);
   const layout = parseLayout(content, context);
   const logbookLines = hiddenLines.filter(line => line.kind === 'logbook').map(line => line.text);
   const bodyIndex = findBodyIndex(layout);

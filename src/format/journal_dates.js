@@ -36,10 +36,6 @@ export function parseJournalFileName(fileName, config) {
   return parseDate(name, config.journalFileNameFormat) ?? parseJournalTitle(name, config);
 }
 
-export function isStandardJournalPattern(pattern) {
-  return STANDARD_JOURNAL_PATTERNS.includes(pattern);
-}
-
 /** Returns a message for the user when `pattern` cannot name journal files, otherwise null. */
 export function findJournalPatternError(pattern) {
   if (pattern.trim() === '') {

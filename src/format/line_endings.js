@@ -21,3 +21,8 @@ export function detectLineEnding(text) {
 export function replaceLoneCarriageReturns(text) {
   return text.includes('\r') ? text.replace(/\r(?!\n)/g, '\n') : text;
 }
+
+/** Splits `text` into its lines, each with its line ending. */
+export function splitLinesWithEndings(text) {
+  return text.match(/[^\r\n]*(?:\r\n?|\n)|[^\r\n]+/g) ?? [''];
+}

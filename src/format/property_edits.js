@@ -1,4 +1,4 @@
-import {isBlankLine, parseLayout} from './block_layout';
+import {isBlankLine, parseLayout, skipMetadataLines} from './block_layout';
 import {normalizePropertyKey} from './properties';
 
 // Edits of a block's content. `context` is `{format, isPreamble}`; a block serves as one.
@@ -15,8 +15,8 @@ const MULTILINE_ELEMENT = /^[ \t]*(?:[>|]|```|~~~|#\+BEGIN_|\$\$)/i;
 
 const getIndent = line => /^[ \t]*/.exec(line)[0];
 
-function formatProperty(form, key, value) {
-  return `${PROPERTY_PREFIXES[form](key)} ${value}`.trimEnd();
+function formatProperties(form, entries) {
+  return entries.map(({key, value}) => `${PROPERTY_PREFIXES[form](key)} ${value}`.trimEnd());
 }
 
 function insertLines(lines, index, newLines) {
@@ -29,28 +29,21 @@ function startsWithMultilineElement({lines, kinds}) {
 
 /** Returns the index of the first line after line 1 and its planning and property lines. */
 export function findBodyIndex({kinds}) {
-  let index = kinds[0] === 'text' ? 1 : 0;
-  while (['planning', 'property', 'delimiter'].includes(kinds[index])) {
-    index += 1;
-  }
-  return index;
+  return skipMetadataLines(kinds, kinds[0] === 'text' ? 1 : 0);
 }
 
-function addFirstPageProperty({lines}, key, value, format) {
-  const line = formatProperty(format === 'org' ? 'directive' : 'inline', key, value);
-  if (lines.length === 1 && lines[0] === '') {
-    return [line, ''];
-  }
-  return isBlankLine(lines[0]) ? [line, ...lines] : [line, '', ...lines];
+function addFirstPageProperties({lines}, entries, format) {
+  const newLines = formatProperties(format === 'org' ? 'directive' : 'inline', entries);
+  return isBlankLine(lines[0]) ? [...newLines, ...lines] : [...newLines, '', ...lines];
 }
 
-function addFirstBlockProperty(layout, key, value, format) {
+function addFirstBlockProperties(layout, entries, format) {
   const {lines, kinds} = layout;
   if (format === 'markdown') {
     const index = startsWithMultilineElement(layout) ? 0 : findBodyIndex(layout);
-    return insertLines(lines, index, [formatProperty('inline', key, value)]);
+    return insertLines(lines, index, formatProperties('inline', entries));
   }
-  const drawer = [':PROPERTIES:', formatProperty('drawer', key, value), ':END:'];
+  const drawer = [':PROPERTIES:', ...formatProperties('drawer', entries), ':END:'];
   if (kinds[0] !== 'text') {
     return ['', ...drawer, ...lines];
   }
@@ -62,22 +55,23 @@ function addFirstBlockProperty(layout, key, value, format) {
   );
 }
 
-function addProperty(layout, key, value, {format, isPreamble}) {
+function addProperties(layout, entries, {format, isPreamble}) {
   const {lines, properties, propertyGroup} = layout;
   const directives = properties.filter(property => property.form === 'directive');
   if (directives.length > 0) {
     const index = directives[directives.length - 1].lineIndex + 1;
-    return insertLines(lines, index, [formatProperty('directive', key, value)]);
+    return insertLines(lines, index, formatProperties('directive', entries));
   }
   if (propertyGroup) {
     const {form, lastIndex} = propertyGroup;
     const index = form === 'inline' ? lastIndex + 1 : lastIndex;
-    const line = getIndent(lines[index - 1]) + formatProperty(form, key, value);
-    return insertLines(lines, index, [line]);
+    const indent = getIndent(lines[index - 1]);
+    const newLines = formatProperties(form, entries).map(line => indent + line);
+    return insertLines(lines, index, newLines);
   }
   return isPreamble
-    ? addFirstPageProperty(layout, key, value, format)
-    : addFirstBlockProperty(layout, key, value, format);
+    ? addFirstPageProperties(layout, entries, format)
+    : addFirstBlockProperties(layout, entries, format);
 }
 
 /** Returns the indexes of the lines of `removed`, and of the delimiters of a group left empty. */
@@ -93,6 +87,13 @@ export function getPropertyLineIndexes({properties, propertyGroup}, removed) {
 function replaceValue(line, {valueStart, value: oldValue}, value) {
   const prefix = line.slice(0, valueStart);
   return oldValue === '' ? `${prefix.trimEnd()} ${value}` : prefix + value;
+}
+
+/** Returns `content` with a line for each `{key, value}` of `entries`, also for a repeated key. */
+export function addContentProperties(content, entries, context) {
+  return entries.length === 0
+    ? content
+    : addProperties(parseLayout(content, context), entries, context).join('\n');
 }
 
 /** Returns `content` with the property set, or removed when `value` is null. */
@@ -111,7 +112,7 @@ export function setContentProperty(content, key, value, context) {
     .trim();
   const property = existing[existing.length - 1];
   if (!property) {
-    return addProperty(layout, key, text, context).join('\n');
+    return addProperties(layout, [{key, value: text}], context).join('\n');
   }
   if (property.value === text) {
     return content;

@@ -1,9 +1,9 @@
+import findLastIndex from 'lodash/findLastIndex';
 import {getEditableText} from '../format/block_edits';
 import {getBlockFields, parseHead} from '../format/block_fields';
+import {isMetadataKind, parseLayout} from '../format/block_layout';
 import {replaceBlock} from './edit_document';
 import {findCaretIndex, selectBlock} from './selection';
-
-const METADATA_KINDS = ['planning', 'property', 'delimiter'];
 
 /**
  * Returns the text that `selection` has its offsets in. A block stores no trailing blank lines, so
@@ -17,18 +17,12 @@ export function selectBlockEnd(block) {
   return selectBlock(block.key, getEditableText(block).length);
 }
 
-/** Whether a line `kind` of `parseLayout` is a date or property line. */
-export function isMetadataKind(kind) {
-  return METADATA_KINDS.includes(kind);
-}
-
-/** Returns the index of the first line from `lineIndex` on that is not a date or property line. */
-export function skipMetadataLines(kinds, lineIndex) {
-  let index = lineIndex;
-  while (isMetadataKind(kinds[index])) {
-    index += 1;
-  }
-  return index;
+/** Returns the offset where typing continues the prose: before any final dates and properties. */
+export function findProseEnd(block) {
+  const text = getEditableText(block);
+  const {lines, kinds} = parseLayout(text, block);
+  const lineIndex = findLastIndex(kinds, kind => !isMetadataKind(kind));
+  return lineIndex === -1 ? text.length : lines.slice(0, lineIndex + 1).join('\n').length;
 }
 
 export function isEmptyBlock(block) {

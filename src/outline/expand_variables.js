@@ -3,7 +3,7 @@ import {format} from 'date-fns/format';
 import {formatJournalTitle} from '../format/journal_dates';
 import {formatLocalDate} from '../utils/local_date';
 
-const VARIABLE_PATTERN = /<%([^\n]*?)%>/g;
+const VARIABLE_PATTERN = /<%([^\n<%]*)%>/g;
 
 function getVariableValue(variable, {now, pageTitle, config}) {
   const name = variable.toLowerCase();

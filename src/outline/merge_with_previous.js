@@ -1,16 +1,16 @@
 import {getEditableText, setBlockProperty} from '../format/block_edits';
 import {getBlockFields, getBlockProperty} from '../format/block_fields';
-import {parseLayout} from '../format/block_layout';
+import {isMetadataKind, parseLayout} from '../format/block_layout';
 import {formatTimestamp} from '../format/timestamps';
 import {isHiddenProperty} from '../format/properties';
-import {isEmptyBlock, isMetadataKind} from './block_text';
+import {isEmptyBlock} from './block_text';
 import {expandParent, findPreviousVisibleIndex} from './collapse';
 import {deleteBlocks} from './delete_blocks';
 import {placeBlock, replaceBlock, withBlocks} from './edit_document';
 import {findCaretIndex, selectBlock} from './selection';
 import {setBlockText} from './set_block_text';
 import {appendLogbookEntries, getLogbookEntries} from './tasks/logbook';
-import {PLANNING_KINDS, setPlanningTimestamp} from './tasks/planning_lines';
+import {PLANNING_KINDS, copyPlanningDates} from './tasks/planning_lines';
 import {getSubtreeEnd, hasChildren} from './tree';
 
 /** Whether both blocks set an id, a visible property or a date, each to a different value. */
@@ -29,12 +29,8 @@ function haveConflictingMetadata(target, block) {
 }
 
 function copyMetadata(target, block, document) {
-  const fields = getBlockFields(block);
-  let result = target;
-  for (const kind of PLANNING_KINDS.filter(planningKind => fields[planningKind])) {
-    result = setPlanningTimestamp(result, kind, fields[kind], document);
-  }
-  for (const {key, value} of fields.properties) {
+  let result = copyPlanningDates(target, block, document);
+  for (const {key, value} of getBlockFields(block).properties) {
     if (key !== 'collapsed' && !getBlockProperty(result, key)) {
       result = setBlockProperty(result, key, value, document);
     }

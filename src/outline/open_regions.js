@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import {parseLayout} from '../format/block_layout';
 import {LINE_ENDING, replaceLoneCarriageReturns} from '../format/line_endings';
 import {REGION_OPENERS, createRegionFinder, getRegionCloser} from '../format/regions';
@@ -29,9 +30,9 @@ export function haveSameDelimiters(oldBlock, block) {
 export function isInsideRegion(text, offset, format) {
   const context = {format, isPreamble: false};
   const {lines, unclosedOpeners} = parseLayout(text.slice(0, offset), context);
-  return unclosedOpeners.some(
-    opener =>
-      getRegionCloser(opener) || parseLayout(text, context).kinds[lines.length - 1] === 'region',
+  return (
+    unclosedOpeners.some(getRegionCloser) ||
+    (unclosedOpeners.length > 0 && parseLayout(text, context).kinds[lines.length - 1] === 'region')
   );
 }
 
@@ -48,12 +49,13 @@ function getCloser(opener) {
   return getRegionCloser(opener) ?? opener.replace('begin', 'end');
 }
 
-/** Returns `{block, opener, openerEnd}` for the first region that a later block closes, or null. */
-function findLeak(blocks, format) {
+/** Returns `{block, closer, lineEnd, isLeak}` for each region that its own block does not close. */
+function findOpenRegions(blocks, format) {
   // The boundary pattern matches from the line feed before a line.
   const text = `\n${replaceLoneCarriageReturns(blocks.map(block => block.source).join(''))}`;
   const findRegionEnd = createRegionFinder(text);
   const pattern = getSyntax(format).boundaryPattern;
+  const regions = [];
   let blockIndex = 0;
   let blockStart = 1;
   pattern.lastIndex = 0;
@@ -65,12 +67,41 @@ function findLeak(blocks, format) {
     const block = blocks[blockIndex];
     const opener = match[3] ?? match[4];
     const regionEnd = opener ? findRegionEnd(opener, pattern.lastIndex) : -1;
-    if (regionEnd > blockStart + block.source.length) {
-      return {block, opener, openerEnd: pattern.lastIndex - blockStart};
+    const isLeak = regionEnd > blockStart + block.source.length;
+    const isClosed = regionEnd !== -1 && !isLeak;
+    if (opener && !isClosed) {
+      const lineEnd = text.indexOf('\n', pattern.lastIndex) + 1 - blockStart;
+      regions.push({block, closer: getCloser(opener), lineEnd, isLeak});
     }
-    pattern.lastIndex = regionEnd === -1 ? match.index + 1 : regionEnd;
+    pattern.lastIndex = isClosed ? regionEnd : match.index + 1;
   }
-  return null;
+  return regions;
+}
+
+/**
+ * Returns the open regions that leak, in file order. HTML elements nest, so an unclosed one leaks
+ * too once a later one of its name no longer uses the end tag.
+ */
+function findLeaks(blocks, format) {
+  const regions = findOpenRegions(blocks.filter(hasRegionDelimiter), format);
+  const lastLeakIndexByCloser = new Map();
+  regions.forEach(({closer, isLeak}, index) => isLeak && lastLeakIndexByCloser.set(closer, index));
+  return regions.filter(
+    ({closer, isLeak}, index) =>
+      isLeak || (closer.startsWith('</') && index < lastLeakIndexByCloser.get(closer)),
+  );
+}
+
+function insertClosers(block, leaks, lineEnding) {
+  const {continuationIndent} = readBlockPrefix(block);
+  const closedParts = leaks.map(
+    ({closer, lineEnd}, index) =>
+      block.source.slice(leaks[index - 1]?.lineEnd, lineEnd) +
+      continuationIndent +
+      closer +
+      lineEnding,
+  );
+  return {...block, source: closedParts.join('') + block.source.slice(leaks.at(-1).lineEnd)};
 }
 
 /**
@@ -78,15 +109,15 @@ function findLeak(blocks, format) {
  * lines of that block keep their meaning.
  */
 export function closeLeakingRegions(blocks, document) {
-  const leak = findLeak(blocks.filter(hasRegionDelimiter), document.format);
-  if (!leak) {
+  const leaks = findLeaks(blocks, document.format);
+  if (leaks.length === 0) {
     return blocks;
   }
-  const {block, opener, openerEnd} = leak;
-  const lineEnd = replaceLoneCarriageReturns(block.source).indexOf('\n', openerEnd) + 1;
-  const closerLine =
-    readBlockPrefix(block).continuationIndent + getCloser(opener) + document.lineEnding;
-  const source = block.source.slice(0, lineEnd) + closerLine + block.source.slice(lineEnd);
-  const closedBlocks = blocks.map(other => (other === block ? {...block, source} : other));
+  const leaksByKey = groupBy(leaks, ({block}) => block.key);
+  const closedBlocks = blocks.map(block =>
+    leaksByKey[block.key]
+      ? insertClosers(block, leaksByKey[block.key], document.lineEnding)
+      : block,
+  );
   return closeLeakingRegions(closedBlocks, document);
 }

@@ -67,7 +67,8 @@ function clampSelection(selection, typedText, block) {
 /**
  * Replaces the editable text of the block that holds the caret; `selection` has its offsets in
  * `text`. Lines that the file would read as blocks become blocks, and the caret then moves to the
- * end of the last one. An open code fence is closed. Unchanged text returns the same document.
+ * end of the last one. A newly opened code fence is closed. Unchanged text returns the same
+ * document.
  */
 export function setBlockText(document, selection, {text}) {
   const index = findCaretIndex(document, selection);
@@ -75,10 +76,11 @@ export function setBlockText(document, selection, {text}) {
     return null;
   }
   const oldBlock = document.blocks[index];
-  if (text === getEditableText(oldBlock)) {
+  const oldText = getEditableText(oldBlock);
+  if (text === oldText) {
     return {document, selection};
   }
-  const closedText = closeOpenRegions(text, document.format);
+  const closedText = closeOpenRegions(text, document.format, oldText);
   const {ownText, typedBlocks} = parseTypedText(closedText, oldBlock, document);
   const block = setEditableText(oldBlock, ownText, document);
   if (typedBlocks.length === 0) {

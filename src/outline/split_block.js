@@ -1,9 +1,9 @@
 import {setBlockProperty} from '../format/block_edits';
 import {getBlockFields, getBlockProperty} from '../format/block_fields';
-import {parseLayout} from '../format/block_layout';
+import {isMetadataKind, parseLayout, skipMetadataLines} from '../format/block_layout';
 import {scanReferences} from '../format/references';
 import {insertBlock} from './append_block';
-import {editCaretBlock, getSelectionText, isMetadataKind, skipMetadataLines} from './block_text';
+import {editCaretBlock, getSelectionText} from './block_text';
 import {insertLineBreak} from './insert_line_break';
 import {isInsideRegion} from './open_regions';
 import {outdentBlocks} from './outdent_blocks';

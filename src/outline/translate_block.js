@@ -1,14 +1,13 @@
-import {createBlock, setBlockProperty} from '../format/block_edits';
+import {addBlockProperties, createBlock, setBlockProperty} from '../format/block_edits';
 import {getBlockFields} from '../format/block_fields';
-import {parseLayout} from '../format/block_layout';
+import {isDisplayedKind, parseLayout} from '../format/block_layout';
 import {parseDocument} from '../format/document';
 import {findHeadlineTags} from '../format/references';
 import {LIST_BULLETS, appendLogbookEntries, getLogbookEntries} from './tasks/logbook';
-import {PLANNING_KINDS, setPlanningTimestamp} from './tasks/planning_lines';
+import {copyPlanningDates} from './tasks/planning_lines';
 import {translateInlineText} from './translate_inline_text';
 
 const HEADING_HASHES = /^\s*#+(?:\s+|$)/;
-const CLOSED_ENTRY = /CLOSED: +\[[^[\]]*\]/;
 
 /** Rewrites a body line that would start a block in `format`. */
 function escapeBlockStart(line, format) {
@@ -41,15 +40,10 @@ function translateProseLine(line, kind, isFirstLine, format) {
 
 function createProseBlock({lines, kinds}, document) {
   const {format} = document;
-  const proseIndexes = [...lines.keys()].filter(index => /^(?:text|region)$/.test(kinds[index]));
+  const proseIndexes = [...lines.keys()].filter(index => isDisplayedKind(kinds[index]));
   const proseLines = proseIndexes.map((lineIndex, index) =>
     translateProseLine(lines[lineIndex], kinds[lineIndex], index === 0, format),
   );
-  const closedEntries = lines.flatMap(
-    (line, index) => (kinds[index] === 'planning' && line.match(CLOSED_ENTRY)) || [],
-  );
-  proseLines.splice(1, 0, ...closedEntries);
-
   const block = createBlock({content: proseLines.join('\n')}, document);
   if (parseDocument(block.source, format).blocks.length === 1) {
     return block;
@@ -62,13 +56,13 @@ function createProseBlock({lines, kinds}, document) {
 /** Rewrites a Markdown block as Org, or the reverse, for `document`. */
 export function translateBlock(block, document) {
   const fields = getBlockFields(block);
-  let result = createProseBlock(parseLayout(fields.content, block), document);
-  for (const kind of PLANNING_KINDS) {
-    result = setPlanningTimestamp(result, kind, fields[kind], document);
-  }
-  for (const {key, value} of fields.properties) {
-    result = setBlockProperty(result, key, value, document);
-  }
+  const layout = parseLayout(fields.content, block);
+  let result = copyPlanningDates(createProseBlock(layout, document), block, document);
+  const properties = layout.properties.map(({rawKey, value}) => ({
+    key: rawKey.toLowerCase(),
+    value,
+  }));
+  result = addBlockProperties(result, properties, document);
   if (block.format === 'markdown' && HEADING_HASHES.test(fields.content)) {
     result = setBlockProperty(result, 'heading', fields.headingLevel, document);
   }

@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 const IMAGE_PATH = /\.(?:png|jpe?g|gif|webp|svg|heic|bmp)$/i;
 const FILE_PATH = /^\.{1,2}\//;
 const URL = /^[a-z][a-z0-9+.-]*:\/\/|^mailto:/i;
@@ -27,7 +29,7 @@ function formatMarkdownLink(link, target, label) {
 const RULES = {
   org: [
     {source: '`([^`~]+)`', translate: (_, code) => `~${code}~`},
-    {source: '`[^`]+`|\\[\\[[^[\\]]*\\]\\]|\\{\\{.*?\\}\\}', translate: text => text},
+    {source: '`[^`]+`|\\[\\[[^[\\]]*\\]\\]|\\{\\{[^{}]*\\}\\}', translate: text => text},
     {
       source: '!?\\[([^[\\]]*)\\]\\(((?:[^()]|\\([^()]*\\)|\\(\\([^()]*\\)\\))+)\\)',
       translate: (_, label, target) => formatOrgLink(label, target),
@@ -40,7 +42,7 @@ const RULES = {
   ],
   markdown: [
     {source: createEmphasisSource('~', '~`'), translate: (_, space, code) => `${space}\`${code}\``},
-    {source: '`[^`]+`|\\{\\{.*?\\}\\}', translate: text => text},
+    {source: '`[^`]+`|\\{\\{[^{}]*\\}\\}', translate: text => text},
     {source: '\\[\\[([^[\\]]+)\\](?:\\[([^[\\]]+)\\])?\\]', translate: formatMarkdownLink},
     {
       source: createEmphasisSource('\\*', '*'),
@@ -50,10 +52,14 @@ const RULES = {
   ],
 };
 
+const compileRules = memoize(format => ({
+  rules: RULES[format].map(rule => ({...rule, pattern: new RegExp(rule.source, 'y')})),
+  anyRulePattern: new RegExp(RULES[format].map(rule => rule.source).join('|'), 'g'),
+}));
+
 /** Rewrites the links, media, code spans, bold and italics of one line for the target `format`. */
 export function translateInlineText(line, format) {
-  const rules = RULES[format].map(rule => ({...rule, pattern: new RegExp(rule.source, 'y')}));
-  const anyRulePattern = new RegExp(rules.map(rule => rule.source).join('|'), 'g');
+  const {rules, anyRulePattern} = compileRules(format);
   let result = '';
   let offset = 0;
   for (const {index} of line.matchAll(anyRulePattern)) {

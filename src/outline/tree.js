@@ -48,12 +48,6 @@ export function findPreviousSiblingIndex(blocks, index) {
   return sibling?.depth === depth && !sibling.isPreamble ? siblingIndex : -1;
 }
 
-/** Returns -1 for a last child. */
-export function findNextSiblingIndex(blocks, index) {
-  const end = getSubtreeEnd(blocks, index);
-  return blocks[end]?.depth === blocks[index].depth ? end : -1;
-}
-
 /** Returns the indexes of the ancestors of the block at `index`, outermost first. */
 export function getAncestorIndexes(blocks, index) {
   const indexes = [];

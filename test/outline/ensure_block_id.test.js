@@ -19,3 +19,9 @@ test('keeps an existing id', () => {
     '- a\n  id:: 00000000-0000-4000-8000-000000000001\n',
   );
 });
+
+test('keeps an Org custom id that is no UUID', () => {
+  expect(runOrg('* a|\n:PROPERTIES:\n:CUSTOM_ID: intro\n:END:\n', {id: ID}).text).toBe(
+    `* a\n:PROPERTIES:\n:CUSTOM_ID: intro\n:id: ${ID}\n:END:\n`,
+  );
+});

@@ -83,3 +83,9 @@ test('does not merge into the page properties', () => {
 test('does not apply to the only block', () => {
   expect(runMarkdown('- |\n')).toBeNull();
 });
+
+test('keeps the CLOSED date of the joined block', () => {
+  expect(runOrg('* a\n* |b\nCLOSED: [2025-03-09 Sun 10:00]\n').text).toBe(
+    '* ab\nCLOSED: [2025-03-09 Sun 10:00]\n',
+  );
+});

@@ -52,3 +52,19 @@ test('closes a comment that a later block would end', () => {
 test('leaves an HTML tag that nothing closes', () => {
   expect(runMarkdown('- a|\n- b\n', {text: '<br>'}).text).toBe('- <br>\n- b\n');
 });
+
+test('leaves a fence that was open before the edit', () => {
+  expect(runMarkdown('- ```a```|\n- b\n', {text: '```a``` c'}).text).toBe('- ```a``` c\n- b\n');
+});
+
+test('closes every earlier element that a typed end tag would end', () => {
+  expect(runMarkdown('- <b>a\n- <b>b\n- c|\n', {text: 'c</b>'}).text).toBe(
+    '- <b>a\n  </b>\n- <b>b\n  </b>\n- c</b>\n',
+  );
+});
+
+test('keeps the spelling of a hidden key that has to move', () => {
+  expect(
+    runOrg('* a|\n:PROPERTIES:\n:CUSTOM_ID: intro\n:END:\n', {text: '```\nb\n```'}).text,
+  ).toContain(':CUSTOM_ID: intro\n');
+});

@@ -87,3 +87,9 @@ describe('from Org to Markdown', () => {
     expect(translateToMarkdown(`* |${org}\n`)).toBe(`- ${markdown}\n`);
   });
 });
+
+test('a translation keeps both an Org custom id and an id', () => {
+  expect(translateToMarkdown(`* a|\n:PROPERTIES:\n:CUSTOM_ID: intro\n:ID: ${ID}\n:END:\n`)).toBe(
+    `- a\n  custom_id:: intro\n  id:: ${ID}\n`,
+  );
+});

@@ -73,6 +73,16 @@ test('a command that only moves the caret adds no undo step', async () => {
   expect(graph.documents.canUndo).toBe(false);
 });
 
+test.each([
+  ['pages/a.md', '- TODO a\n  SCHEDULED: <2025-03-14 Fri>\n  room:: 4\n'],
+  ['pages/a.org', '* TODO a\nSCHEDULED: <2025-03-14 Fri>\n:PROPERTIES:\n:room: 4\n:END:\n'],
+])('editing starts before the dates and properties in %s', async (path, text) => {
+  const {editor, page, typeText, readSavedFile} = await openTestEditor({[path]: text});
+  editor.startEditing(page, page.document.blocks[0].key);
+  typeText('b');
+  expect(await readSavedFile()).toBe(text.replace('TODO a', 'TODO ab'));
+});
+
 describe('an added block', () => {
   test('disappears unwritten when nothing is typed', async () => {
     const {editor, page, graphFiles} = await openText('- a');

@@ -1,12 +1,10 @@
 import {getBlockIndent, setBlockIndent, setBlockProperty} from '../../format/block_edits';
 import {getBlockFields} from '../../format/block_fields';
 import {parseDocument, printDocument} from '../../format/document';
-import {hasLineEnding, LINE_ENDING} from '../../format/line_endings';
+import {hasLineEnding, LINE_ENDING, splitLinesWithEndings} from '../../format/line_endings';
 import {getSyntax} from '../../format/syntax';
 import {createBlockItems, getBlockSignature} from './block_items';
 import {mergeSequences, uniteSequences} from './merge_sequences';
-
-const LINE_PATTERN = /[^\r\n]*(?:\r\n?|\n)|[^\r\n]+/g;
 
 function mergeItems(documents, getItems) {
   const [base, mine, theirs] = [documents.base, documents.mine, documents.theirs].map(
@@ -16,7 +14,7 @@ function mergeItems(documents, getItems) {
 }
 
 function getPreambleLineItems({blocks}) {
-  const lines = blocks[0]?.isPreamble ? blocks[0].source.match(LINE_PATTERN) : [];
+  const lines = blocks[0]?.isPreamble ? splitLinesWithEndings(blocks[0].source) : [];
   return lines.map(line => ({line, depth: 0, signature: line.trimEnd()}));
 }
 

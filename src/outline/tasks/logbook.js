@@ -2,8 +2,7 @@ import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {setBlockContent} from '../../format/block_edits';
 import {getBlockFields} from '../../format/block_fields';
-import {parseLayout} from '../../format/block_layout';
-import {skipMetadataLines} from '../block_text';
+import {parseLayout, skipMetadataLines} from '../../format/block_layout';
 import {findTitleEnd} from './planning_lines';
 
 const OPEN_CLOCK = /^\s*CLOCK: \[(\d{4}-\d\d-\d\d)[^\]\d]* (\d\d:\d\d)(:\d\d)?\]\s*$/;

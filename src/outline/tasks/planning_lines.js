@@ -1,11 +1,11 @@
 import {setBlockContent} from '../../format/block_edits';
 import {getBlockFields} from '../../format/block_fields';
-import {isBlankLine, parseLayout} from '../../format/block_layout';
+import {PLANNING_LINE, isBlankLine, parseLayout} from '../../format/block_layout';
 import {formatTimestamp} from '../../format/timestamps';
 
 export const PLANNING_KINDS = ['scheduled', 'deadline'];
 
-const PLANNING_LINE = /^[ \t]*(?:SCHEDULED|DEADLINE|CLOSED): /;
+const CLOSED_ENTRY = /CLOSED: +\[[^[\]]*\]/;
 
 /** Returns the index of the line after line 1, or after the code block or properties it starts. */
 export function findTitleEnd(kinds) {
@@ -60,4 +60,22 @@ export function setPlanningTimestamp(block, kind, timestamp, document) {
     addEntry(layout, entry, block.format);
   }
   return setBlockContent(block, layout.lines.join('\n'), document);
+}
+
+function addClosedEntry(block, entry, document) {
+  const layout = parseLayout(getBlockFields(block).content, block);
+  addEntry(layout, entry, block.format);
+  return setBlockContent(block, layout.lines.join('\n'), document);
+}
+
+/** Returns `target` with the CLOSED, SCHEDULED and DEADLINE dates that `block` has. */
+export function copyPlanningDates(target, block, document) {
+  const fields = getBlockFields(block);
+  const {lines, kinds} = parseLayout(fields.content, block);
+  const planningText = lines.filter((_, index) => kinds[index] === 'planning').join('\n');
+  const closedEntry = CLOSED_ENTRY.exec(planningText)?.[0];
+  return PLANNING_KINDS.filter(kind => fields[kind]).reduce(
+    (result, kind) => setPlanningTimestamp(result, kind, fields[kind], document),
+    closedEntry ? addClosedEntry(target, closedEntry, document) : target,
+  );
 }

@@ -3,7 +3,7 @@ import {addDisposer, types} from 'mobx-state-tree';
 import xor from 'lodash/xor';
 import {getEditableText} from '../../format/block_edits';
 import {appendBlock} from '../../outline/append_block';
-import {getSelectionText} from '../../outline/block_text';
+import {findProseEnd, getSelectionText} from '../../outline/block_text';
 import {getSelectedSubtrees, selectBlock} from '../../outline/selection';
 import {findBlock} from '../../outline/tree';
 
@@ -78,7 +78,7 @@ export const EditorSelection = types
         self.zoomBlockKey = zoomBlockKey;
       },
 
-      /** Edits the block with `blockKey`, with the caret at `offset` or else at the end. */
+      /** Edits the block with `blockKey`, with the caret at `offset` or else after its prose. */
       startEditing(openDocument, blockKey, offset) {
         if (blockKey === self.blockKey) {
           self.requestCaret();
@@ -86,7 +86,7 @@ export const EditorSelection = types
         }
         leaveBlock();
         const block = findBlock(openDocument.document, blockKey);
-        const selection = block && selectBlock(blockKey, offset ?? getEditableText(block).length);
+        const selection = block && selectBlock(blockKey, offset ?? findProseEnd(block));
         self.showSelection(openDocument, selection, 'text');
       },
 
