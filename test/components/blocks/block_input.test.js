@@ -167,6 +167,16 @@ test('a keystroke that arrives before the paired brackets goes between them', as
   expect(getInput()).toHaveDisplayValue('[[K]]');
 });
 
+test('a report of the unchanged text does not cancel a Backspace', async () => {
+  const {readJournal} = await renderJournal('- a\n- b\n');
+  pressBlock(1);
+  sendSelection(0);
+  sendKey('Backspace');
+  sendText('b', 0);
+  await advanceTime(100);
+  expect(await readJournal()).toBe('- ab\n');
+});
+
 test('full-width parentheses are left as typed', async () => {
   await renderJournal('-\n');
   pressBlock(0);

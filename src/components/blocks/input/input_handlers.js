@@ -37,6 +37,10 @@ export function createInputHandlers(editor) {
   }
 
   function onChangeText(text) {
+    // iOS reports the unchanged text when only the selection changes.
+    if (text === nativeText && text === editor.text) {
+      return;
+    }
     backspaceDetector.recordTextChange();
     if (editor.mode !== 'text') {
       return;
