@@ -1,4 +1,4 @@
-import {isHiddenProperty} from '../format/properties';
+import {formatListItem, isHiddenProperty, isListProperty} from '../format/properties';
 import {normalizeSearchText, splitSearchTerms} from '../utils/search_text';
 import {createBacklinkCountSql} from './backlink_counts';
 import {createNameSearchSql, searchBlocks} from './search';
@@ -58,11 +58,11 @@ export async function suggestPropertyKeys(database, text, config) {
 
 /**
  * Returns the values of the property `key` that contain `text`, most used first. A value that
- * references pages is offered as their titles.
+ * references pages is offered as one reference per page, in the syntax that `key` needs.
  */
-export async function suggestPropertyValues(database, key, text) {
+export async function suggestPropertyValues(database, key, text, config) {
   const rows = await database.execute(
-    `SELECT value FROM blockProperties AS property
+    `SELECT value, max(referenceKey IS NOT NULL) AS isReference FROM blockProperties AS property
      WHERE key = ? AND value <> '' AND (referenceKey IS NOT NULL OR NOT EXISTS (
        SELECT 1 FROM blockProperties
        WHERE blockId = property.blockId AND key = property.key AND referenceKey IS NOT NULL
@@ -70,8 +70,9 @@ export async function suggestPropertyValues(database, key, text) {
      GROUP BY value ORDER BY instr(lower(value), lower(?)) > 0 DESC, count(*) DESC, value LIMIT ?`,
     [key, text.trim(), MAX_CANDIDATE_COUNT],
   );
-  return filterCandidates(
-    rows.map(row => row.value),
-    text,
+  const formatReference = isListProperty(key, config) ? formatListItem : title => `[[${title}]]`;
+  const isReferenceByValue = new Map(rows.map(row => [row.value, row.isReference]));
+  return filterCandidates([...isReferenceByValue.keys()], text).map(value =>
+    isReferenceByValue.get(value) ? formatReference(value) : value,
   );
 }

@@ -81,7 +81,8 @@ export const Index = IndexSynchronization.named('Index').extend(self => {
       suggestBlocks: text => self.read(suggestBlocks, text),
       suggestPages: text => self.read(suggestPages, text),
       suggestPropertyKeys: text => self.read(suggestPropertyKeys, text, getParent(self).config),
-      suggestPropertyValues: (key, text) => self.read(suggestPropertyValues, key, text),
+      suggestPropertyValues: (key, text) =>
+        self.read(suggestPropertyValues, key, text, getParent(self).config),
     },
   };
 });

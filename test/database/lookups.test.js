@@ -71,3 +71,12 @@ test('suggestPropertyValues offers the items of a list, most used first', async 
   const index = await openIndex({'a.md': 'tags:: ash, clay\n', 'b.org': '#+tags: clay\n'});
   expect(await index.suggestPropertyValues('tags', '')).toEqual(['clay', 'ash']);
 });
+
+test.each([
+  ['a reference as a reference', 'author', '[[Ana]]'],
+  ['plain text as text', 'status', 'open'],
+  ['a list item with a comma in brackets', 'tags', '[[Food, drink]]'],
+])('suggestPropertyValues offers %s', async (_, key, value) => {
+  const index = await openIndex({'a.md': `- x\n  ${key}:: ${value}\n`});
+  expect(await index.suggestPropertyValues(key, '')).toEqual([value]);
+});

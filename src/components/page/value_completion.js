@@ -1,24 +1,21 @@
-import {findListItems, formatListItem, isListProperty} from '../../format/properties';
+import {findListItems, isListProperty} from '../../format/properties';
+import {stripReferenceSyntax} from '../../query/clause_values';
 
 const TRAILING_COMMA = /[,，]\s*$/;
-const REFERENCE_SYNTAX = /^#|\[\[|\]\]/g;
-
-const getItemTitle = ({text}) => text.replace(REFERENCE_SYNTAX, '');
+const UNCLOSED_REFERENCE_START = /^\[\[/;
 
 /**
  * Returns `{searchText, usedTexts, applySuggestion(text)}` for the property `value` being typed. In
- * a list, a suggestion replaces the item after the last comma, and the earlier items are used.
+ * a list, a suggestion replaces only the item after the last comma.
  */
 export function getValueCompletion(key, value, config) {
-  if (!isListProperty(key, config)) {
-    return {searchText: value.trim(), usedTexts: [value.trim()], applySuggestion: text => text};
-  }
-  const items = findListItems(value);
-  const typedItem = TRAILING_COMMA.test(value) ? undefined : items[items.length - 1];
-  const earlierTexts = items.filter(item => item !== typedItem).map(item => item.text);
+  const isList = isListProperty(key, config);
+  const usedTexts = isList ? findListItems(value).map(item => item.text) : [value.trim()];
+  const earlierTexts = isList && TRAILING_COMMA.test(value) ? usedTexts : usedTexts.slice(0, -1);
+  const typedText = usedTexts[earlierTexts.length] ?? '';
   return {
-    searchText: typedItem ? getItemTitle(typedItem) : '',
-    usedTexts: items.map(getItemTitle),
-    applySuggestion: title => [...earlierTexts, formatListItem(title)].join(', '),
+    searchText: stripReferenceSyntax(typedText).replace(UNCLOSED_REFERENCE_START, ''),
+    usedTexts,
+    applySuggestion: text => [...earlierTexts, text].join(', '),
   };
 }

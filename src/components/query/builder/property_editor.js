@@ -27,10 +27,10 @@ export function PropertyEditor({initialValues, onSubmit}) {
   const value = stripReferenceSyntax(valueText);
   const errors = findErrors(key, value);
   const {data: suggestions} = useIndexQuery(
-    () =>
+    async () =>
       activeInput === 'key'
         ? index.suggestPropertyKeys(key)
-        : index.suggestPropertyValues(key, value),
+        : (await index.suggestPropertyValues(key, value)).map(stripReferenceSyntax),
     [activeInput, key, value],
   );
 
@@ -46,6 +46,10 @@ export function PropertyEditor({initialValues, onSubmit}) {
     }
   }
 
+  const suggestionChips = (
+    <SuggestionChips field="property" suggestions={suggestions} onSelect={selectSuggestion} />
+  );
+
   return (
     <>
       <TextField
@@ -59,6 +63,7 @@ export function PropertyEditor({initialValues, onSubmit}) {
         }}
         onFocus={() => setActiveInput('key')}
       />
+      {activeInput === 'key' && suggestionChips}
       <TextField
         {...INPUT_PROPS}
         label="Value"
@@ -70,7 +75,7 @@ export function PropertyEditor({initialValues, onSubmit}) {
         onFocus={() => setActiveInput('value')}
         onSubmitEditing={submitProperty}
       />
-      <SuggestionChips field="property" suggestions={suggestions} onSelect={selectSuggestion} />
+      {activeInput === 'value' && suggestionChips}
       <Button label="Done" onPress={submitProperty} />
     </>
   );
