@@ -1,13 +1,16 @@
 import {observer} from 'mobx-react-lite';
+import {useGraph} from '../../components/app_context';
 import {EmptyState} from '../../components/common/empty_state';
 import {LoadingState} from '../../components/common/loading_state';
 import {useOpenDocument} from '../../components/hooks/use_open_document';
 import {IndexingNotice} from '../../components/index_status/indexing_notice';
 import {PageOutline} from '../../components/page/page_outline';
+import {PendingPage} from '../../components/page/pending_page';
 import {usePageLocation} from '../../components/page/use_page_location';
 
 /** Params: `{title, shouldCreate?}` or `{path, revealLocator?, zoomLocator?}`. */
 export const PageScreen = observer(function PageScreen({route: {params}}) {
+  const {index} = useGraph();
   const {path, initialText, error, reload} = usePageLocation(params);
   const openDocument = useOpenDocument(path, {initialText});
 
@@ -22,6 +25,9 @@ export const PageScreen = observer(function PageScreen({route: {params}}) {
         onAction={reload}
       />
     );
+  }
+  if (!path && index.progress !== null) {
+    return <PendingPage title={params.title} />;
   }
   if (!openDocument || openDocument.state === 'loading') {
     return (

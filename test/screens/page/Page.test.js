@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createGate, createPageFiles} from '../../support/index_helpers';
 import {renderApp} from '../../support/render_app';
 
 const JOURNAL = {'journals/2020_01_01.md': '- [[Rome]]\n'};
@@ -53,4 +54,20 @@ test('a future journal shows the default template without writing it', async () 
   await screen.findByText('Morning plan');
   await act(() => graph.documents.flushAll());
   expect(readFile('journals/2999_01_01.md')).toBeNull();
+});
+
+test('during the first build, a title without a file shows its references so far', async () => {
+  const {graph, graphFiles} = await renderApp({files: {...createPageFiles(650), ...JOURNAL}});
+  const link = await screen.findByRole('link', {name: 'Rome'});
+  const gate = createGate();
+  let readCount = 0;
+  graphFiles.intercept(({method}) => (method === 'read' && ++readCount > 450 ? gate.wait() : null));
+  await act(async () => {
+    graph.index.rebuild();
+    await gate.whenReached;
+  });
+  fireEvent.press(link);
+  expect(await screen.findByText('Linked references so far · 1')).toBeOnTheScreen();
+  gate.open();
+  await act(() => graph.index.waitUntilSettled());
 });
