@@ -3,7 +3,7 @@ import {AppState, StyleSheet} from 'react-native';
 import {observer} from 'mobx-react-lite';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {AppContext} from '../components/app_context';
 import {ThemeProvider} from '../components/theme_provider';
 import {createAppStore} from '../stores/App';
@@ -36,7 +36,7 @@ export const AppView = observer(function AppView({app}) {
   return (
     <AppContext value={app}>
       <GestureHandlerRootView style={styles.root}>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <ThemeProvider>
               <Navigation />

@@ -21,32 +21,33 @@ import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// With Metro's inline requires, `getComponent` defers a screen's modules until it opens.
 const PUSHED_SCREENS = [
-  {name: 'Page', title: '', component: PageScreen},
-  {name: 'PageHistory', title: 'Page history', component: PageHistoryScreen},
-  {name: 'PageVersion', title: 'Version', component: PageVersionScreen},
-  {name: 'RecentlyDeleted', title: 'Recently deleted', component: RecentlyDeletedScreen},
-  {name: 'Problems', title: 'Files with problems', component: ProblemsScreen},
-  {name: 'CompareCopy', title: 'Compare', component: CompareCopyScreen},
-  {name: 'MediaViewer', title: '', component: MediaViewerScreen},
-  {name: 'About', title: 'About Larch', component: AboutScreen},
+  {name: 'Page', title: '', getComponent: () => PageScreen},
+  {name: 'PageHistory', title: 'Page history', getComponent: () => PageHistoryScreen},
+  {name: 'PageVersion', title: 'Version', getComponent: () => PageVersionScreen},
+  {name: 'RecentlyDeleted', title: 'Recently deleted', getComponent: () => RecentlyDeletedScreen},
+  {name: 'Problems', title: 'Files with problems', getComponent: () => ProblemsScreen},
+  {name: 'CompareCopy', title: 'Compare', getComponent: () => CompareCopyScreen},
+  {name: 'MediaViewer', title: '', getComponent: () => MediaViewerScreen},
+  {name: 'About', title: 'About Larch', getComponent: () => AboutScreen},
 ];
 
 const MODAL_SCREENS = [
-  {name: 'Capture', title: 'New note', component: CaptureScreen},
-  {name: 'NewPage', title: 'New page', component: NewPageScreen},
-  {name: 'RenamePage', title: 'Rename page', component: RenamePageScreen},
-  {name: 'MoveToPage', title: 'Move to page', component: MoveToPageScreen},
-  {name: 'QueryBuilder', title: 'Query', component: QueryBuilderScreen},
-  {name: 'NewGraph', title: 'New graph', component: NewGraphScreen},
-  {name: 'JournalFileName', title: 'Journal file name', component: JournalFileNameScreen},
+  {name: 'Capture', title: 'New note', getComponent: () => CaptureScreen},
+  {name: 'NewPage', title: 'New page', getComponent: () => NewPageScreen},
+  {name: 'RenamePage', title: 'Rename page', getComponent: () => RenamePageScreen},
+  {name: 'MoveToPage', title: 'Move to page', getComponent: () => MoveToPageScreen},
+  {name: 'QueryBuilder', title: 'Query', getComponent: () => QueryBuilderScreen},
+  {name: 'NewGraph', title: 'New graph', getComponent: () => NewGraphScreen},
+  {name: 'JournalFileName', title: 'Journal file name', getComponent: () => JournalFileNameScreen},
 ];
 
 const PUSHED_OPTIONS = {headerLeft: () => <BackButton />};
 const MODAL_OPTIONS = {presentation: 'modal', headerLeft: () => <BackButton isModal />};
 
-function renderScreen({name, title, component}) {
-  return <Stack.Screen key={name} name={name} component={component} options={{title}} />;
+function renderScreen({name, title, getComponent}) {
+  return <Stack.Screen key={name} name={name} getComponent={getComponent} options={{title}} />;
 }
 
 export function RootStack() {

@@ -17,11 +17,11 @@ const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 56;
 
 const TABS = [
-  {name: 'Journals', icon: 'journals', component: JournalsScreen},
-  {name: 'Pages', icon: 'pages', component: PagesScreen},
-  {name: 'Agenda', icon: 'agenda', component: AgendaScreen},
-  {name: 'Search', icon: 'search', component: SearchScreen},
-  {name: 'Settings', icon: 'settings', component: SettingsScreen},
+  {name: 'Journals', icon: 'journals', getComponent: () => JournalsScreen},
+  {name: 'Pages', icon: 'pages', getComponent: () => PagesScreen},
+  {name: 'Agenda', icon: 'agenda', getComponent: () => AgendaScreen},
+  {name: 'Search', icon: 'search', getComponent: () => SearchScreen},
+  {name: 'Settings', icon: 'settings', getComponent: () => SettingsScreen},
 ];
 
 export function TabNavigator() {
@@ -40,11 +40,11 @@ export function TabNavigator() {
         tabBarLabelStyle: styles.label,
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       }}>
-      {TABS.map(({name, icon, component}) => (
+      {TABS.map(({name, icon, getComponent}) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{
             tabBarAccessibilityLabel: name,
             tabBarIcon: ({focused}) => (
