@@ -103,6 +103,13 @@ div:has(> div > div > h1[aria-level='1']):has(> [style*='height']:empty) {
   scrollbar-width: none;
 }
 
+/* Text on a phone shrinks only when its style says so, and breaks a word that is too long. */
+:where(#root, [aria-modal]) :where([dir]) {
+  flex-shrink: 0;
+  max-width: 100%;
+  min-width: 0;
+}
+
 /* A modal focuses its backdrop when it opens. */
 [aria-modal] *,
 input,

@@ -4,7 +4,8 @@ import {test} from '../../test/e2e/support/test';
 import {SELECTED_SIZES, SELECTED_THEMES} from './variants';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../.data/screenshots');
-const TRANSITION_DURATION_MS = 600;
+const POLL_INTERVAL_MS = 250;
+const MAX_POLL_COUNT = 12;
 
 /** Runs in the browser. The root font size is the preview's text size setting. */
 function applyDeviceStyle({insets, fontScale}) {
@@ -23,13 +24,27 @@ async function emulateSize(page, size) {
   await page.evaluate(applyDeviceStyle, size);
 }
 
+const takeScreenshot = (page, options) => page.screenshot({animations: 'disabled', ...options});
+
+/** Waits for two equal screenshots in a row. A playing video ends the wait at MAX_POLL_COUNT. */
+async function waitUntilStable(page) {
+  let previousImage = await takeScreenshot(page);
+  for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
+    await page.waitForTimeout(POLL_INTERVAL_MS);
+    const image = await takeScreenshot(page);
+    if (image.equals(previousImage)) {
+      return;
+    }
+    previousImage = image;
+  }
+}
+
 async function captureThemes(page, fileNamePrefix) {
-  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await waitUntilStable(page);
   for (const theme of SELECTED_THEMES) {
     await page.emulateMedia({colorScheme: theme.name});
-    await page.screenshot({
+    await takeScreenshot(page, {
       path: path.join(OUTPUT_DIRECTORY, `${fileNamePrefix}.${theme.name}.png`),
-      animations: 'disabled',
     });
   }
 }

@@ -1,4 +1,3 @@
-import {followLink} from '../../../test/e2e/page_actions';
 import {
   openSampleGraph,
   openSamplePage,
@@ -29,7 +28,7 @@ defineScene('page-long', async ({page, preview}) => {
 
 defineScene('page-without-file', async ({page, preview}) => {
   await openSampleGraph({page, preview});
-  await followLink(page, '#work');
+  await page.getByRole('link', {name: '#work'}).first().click();
   await waitForText(page, 'Linked references');
 });
 
