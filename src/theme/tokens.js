@@ -11,11 +11,12 @@ export const LIGHT_COLORS = {
   accent: '#FF8800',
   onAccent: '#1D2530',
   accentText: '#AD4E00',
-  missingLink: '#8F6B52',
+  missingLink: '#83624A',
   accentTint: '#FFF1E0',
   danger: '#B91C1C',
   dangerTint: '#FEF0F0',
   highlight: '#FEF08A',
+  shade: 'rgba(30, 50, 90, 0.045)',
   pressed: 'rgba(17, 24, 39, 0.06)',
   scrim: 'rgba(0, 0, 0, 0.45)',
 };
@@ -31,11 +32,12 @@ export const DARK_COLORS = {
   accent: '#FF8800',
   onAccent: '#1D2530',
   accentText: '#FFA033',
-  missingLink: '#B89870',
+  missingLink: '#C4A484',
   accentTint: '#3D3124',
   danger: '#F87171',
   dangerTint: '#3A2830',
   highlight: '#6B5314',
+  shade: 'rgba(160, 190, 240, 0.06)',
   pressed: 'rgba(229, 231, 235, 0.08)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
@@ -58,6 +60,7 @@ export const MARGIN = 16;
 export const CARD_RADIUS = 12;
 export const MAX_CONTENT_WIDTH = 680;
 export const MIN_TOUCH_SIZE = 44;
+export const MOTION_DURATION_MS = 160;
 
 /** Limits the width of a screen's content and centres it on tablets. */
 export const CONTENT_COLUMN = {width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center'};

@@ -27,7 +27,7 @@ export function AddBlockRow({row: {openDocument, zoomBlockKey, isSectionEmpty}})
       onPress={() => editor.addBlock(openDocument, zoomBlockKey)}
       style={[styles.row, {paddingLeft}]}>
       <View style={styles.icon}>
-        <Icon name="add" size={16} color="bullet" />
+        <Icon name="add" size={16} color="secondaryText" />
       </View>
       {isSectionEmpty && <Text color="secondaryText">{LABEL}</Text>}
     </Touchable>

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {MARGIN, MIN_TOUCH_SIZE} from '../../theme/tokens';
-import {Icon} from './icon';
+import {DisclosureArrow} from './disclosure_arrow';
 import {SectionLabel} from './section_label';
 import {Touchable} from './touchable';
 
@@ -21,7 +21,7 @@ export function DisclosureHeader({
       onPress={onToggle}
       style={[styles.header, style]}>
       <SectionLabel title={title} count={count} color={color} style={styles.label} />
-      <Icon name={isExpanded ? 'chevronDown' : 'chevronRight'} size={18} color="bullet" />
+      <DisclosureArrow isExpanded={isExpanded} />
     </Touchable>
   );
 }

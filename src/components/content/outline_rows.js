@@ -6,7 +6,7 @@ import {getListLabels} from '../../format/markup/list_labels';
 import {getSubtreeEnd, hasChildren} from '../../outline/tree';
 import {createThemedStyles} from '../../theme/theme';
 import {Bullet} from '../blocks/bullet';
-import {Icon} from '../common/icon';
+import {DisclosureArrow} from '../common/disclosure_arrow';
 import {Touchable} from '../common/touchable';
 import {useOpenTargets} from '../hooks/use_open_targets';
 import {getBlockTextStyle} from './block_text_style';
@@ -69,7 +69,7 @@ function OutlineRow({block, level, isParent, isCollapsed, listLabel, Content, on
           onPress={onToggle}
           style={styles.control}>
           <FirstLine lineHeight={lineHeight}>
-            <Icon name={isCollapsed ? 'chevronRight' : 'chevronDown'} size={18} color="bullet" />
+            <DisclosureArrow isExpanded={!isCollapsed} />
           </FirstLine>
         </Touchable>
       )}
