@@ -10,6 +10,8 @@ const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
 // Clears the tab bar, and the editor's toolbar while the keyboard is open.
 const BOTTOM_OFFSET = 56;
+// Without a keyboard, the toolbar or the taller selection bar stands on the tab bar.
+const EDITING_OFFSET = {closed: -72};
 
 /** On iOS a modal screen covers the root view, so `children` go in a view above the window's. */
 function TopLayer({children}) {
@@ -25,14 +27,16 @@ function TopLayer({children}) {
 
 /** Shows the current notice of the store in a snackbar. */
 export const NoticeBar = observer(function NoticeBar() {
-  const {notices} = useApp();
+  const {notices, graph} = useApp();
   if (!notices.current) {
     return null;
   }
   const {id, message, actionLabel, onAction} = notices.current;
   return (
     <TopLayer key={id}>
-      <KeyboardStickyView style={styles.overlay}>
+      <KeyboardStickyView
+        offset={graph?.editor.mode ? EDITING_OFFSET : undefined}
+        style={styles.overlay}>
         <Snackbar
           visible
           duration={onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}

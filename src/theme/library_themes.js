@@ -1,5 +1,5 @@
 import {DefaultTheme} from '@react-navigation/native';
-import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+import {configureFonts, MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
 import {DARK_COLORS, LIGHT_COLORS} from './tokens';
 
 export function createNavigationTheme({isDark, colors}) {
@@ -22,6 +22,7 @@ export function createPaperTheme({isDark, colors}) {
   const inverseColors = isDark ? LIGHT_COLORS : DARK_COLORS;
   return {
     ...baseTheme,
+    fonts: configureFonts({config: {letterSpacing: 0}}),
     colors: {
       ...baseTheme.colors,
       primary: colors.accentText,

@@ -83,7 +83,7 @@ test('a graph that was removed outside gets a clear state', async ({page, previe
   fs.rmSync(preview.getPath(''), {recursive: true});
   await preview.resume();
 
-  await expect(page.getByText("This graph's folder is gone")).toBeVisible();
+  await expect(page.getByText('This graph’s folder is gone')).toBeVisible();
 });
 
 test('the calendar opens the journal of a marked day', async ({page, preview}) => {

@@ -35,7 +35,7 @@ test('a journal pattern shows an example and is saved', async ({page, preview}) 
   await openSettings({page, preview});
   await page.getByRole('button', {name: 'Journal file name'}).click();
   await page.getByRole('textbox', {name: 'Pattern'}).fill('yyyyMMdd');
-  await expect(page.getByText("Today's journal: 20250312.md")).toBeVisible();
+  await expect(page.getByText('Today’s journal: 20250312.md')).toBeVisible();
   await page.getByRole('button', {name: 'Save'}).click();
 
   await expect

@@ -36,5 +36,5 @@ export function Button({label, variant = 'primary', icon, isDisabled, isBusy, on
 const styles = StyleSheet.create({
   button: {borderRadius: CARD_RADIUS},
   content: {minHeight: 50},
-  label: {...TYPOGRAPHY.listTitle, letterSpacing: 0},
+  label: TYPOGRAPHY.listTitle,
 });

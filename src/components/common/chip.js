@@ -44,6 +44,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 4,
     minHeight: 32,
     paddingHorizontal: 12,
+    paddingVertical: 4,
     borderRadius: 999,
     borderWidth: 1,
     borderColor: colors.border,

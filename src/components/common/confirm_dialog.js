@@ -1,4 +1,4 @@
-import {Modal, StyleSheet} from 'react-native';
+import {Modal, ScrollView, StyleSheet} from 'react-native';
 import {Dialog} from 'react-native-paper';
 import {usePresentation} from '../hooks/use_presentation';
 import {Button} from './button';
@@ -29,12 +29,14 @@ export function ConfirmDialog({
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onCancel}>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <Dialog.Content style={styles.content}>
-          <Text variant="sheetTitle" role="heading" numberOfLines={4}>
-            {title}
-          </Text>
-          <Text color="secondaryText">{message}</Text>
-        </Dialog.Content>
+        <Dialog.ScrollArea style={styles.scrollArea}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <Text variant="sheetTitle" role="heading" numberOfLines={4}>
+              {title}
+            </Text>
+            <Text color="secondaryText">{message}</Text>
+          </ScrollView>
+        </Dialog.ScrollArea>
         <Dialog.Actions style={styles.actions}>
           <Button variant="text" label={cancelLabel} onPress={onCancel} />
           <Button
@@ -49,7 +51,8 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: {width: '86%', maxWidth: 400, alignSelf: 'center', borderRadius: 20},
-  content: {gap: 8, paddingBottom: 12},
+  dialog: {width: '86%', maxWidth: 400, maxHeight: '90%', alignSelf: 'center', borderRadius: 20},
+  scrollArea: {marginBottom: 12, borderTopWidth: 0, borderBottomWidth: 0},
+  content: {gap: 8},
   actions: {flexWrap: 'wrap', paddingHorizontal: 12, paddingBottom: 12},
 });

@@ -49,6 +49,7 @@ import LockIcon from 'lucide-react-native/icons/lock';
 import MusicIcon from 'lucide-react-native/icons/music';
 import NotebookPenIcon from 'lucide-react-native/icons/notebook-pen';
 import ParenthesesIcon from 'lucide-react-native/icons/parentheses';
+import PauseIcon from 'lucide-react-native/icons/pause';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import PinIcon from 'lucide-react-native/icons/pin';
 import PlayIcon from 'lucide-react-native/icons/play';
@@ -56,6 +57,8 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import Redo2Icon from 'lucide-react-native/icons/redo-2';
 import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
+import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw';
+import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import SearchIcon from 'lucide-react-native/icons/search';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import SquareCheckIcon from 'lucide-react-native/icons/square-check';
@@ -130,6 +133,7 @@ export const ICONS = {
   outdent: {symbol: 'decrease.indent', Drawing: ListIndentDecreaseIcon},
   page: {symbol: 'doc.text', Drawing: FileTextIcon},
   pages: {symbol: 'doc.on.doc', Drawing: FilesIcon},
+  pause: {symbol: 'pause.fill', Drawing: PauseIcon, isFilled: true},
   pin: {symbol: 'pin', Drawing: PinIcon},
   play: {symbol: 'play.fill', Drawing: PlayIcon, isFilled: true},
   priority: {symbol: 'exclamationmark.circle', Drawing: CircleAlertIcon},
@@ -142,6 +146,8 @@ export const ICONS = {
   search: {symbol: 'magnifyingglass', Drawing: SearchIcon},
   select: {symbol: 'checklist', Drawing: ListChecksIcon},
   settings: {symbol: 'gearshape', Drawing: SettingsIcon},
+  skipBack: {symbol: 'gobackward.15', Drawing: RotateCcwIcon},
+  skipForward: {symbol: 'goforward.15', Drawing: RotateCwIcon},
   sort: {symbol: 'arrow.up.arrow.down', Drawing: ArrowUpDownIcon},
   star: {symbol: 'star', Drawing: StarIcon},
   starFilled: {symbol: 'star.fill', Drawing: StarIcon, isFilled: true},

@@ -16,14 +16,17 @@ export function MenuAnchor({label, actions, children, style}) {
     isDisabled,
   }));
   return (
-    <Menu actions={menuActions} onSelect={id => actions[Number(id)].onSelect()}>
-      <View accessible role="button" aria-label={label} style={[styles.target, style]}>
-        {children}
-      </View>
-    </Menu>
+    <View style={styles.frame}>
+      <Menu actions={menuActions} onSelect={id => actions[Number(id)].onSelect()}>
+        <View accessible role="button" aria-label={label} style={[styles.target, style]}>
+          {children}
+        </View>
+      </Menu>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: {maxWidth: '100%'},
   target: {minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
 });

@@ -42,6 +42,7 @@ const useStyles = createThemedStyles(colors => ({
     flex: 1,
     minHeight: 34,
     paddingHorizontal: 6,
+    paddingVertical: 2,
     justifyContent: 'center',
     borderRadius: CARD_RADIUS - 3,
   },

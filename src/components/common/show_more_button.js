@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../theme/tokens';
 import {formatNumber} from '../../utils/format_count';
-import {Text} from '../common/text';
-import {Touchable} from '../common/touchable';
+import {Text} from './text';
+import {Touchable} from './touchable';
 
 /** The last row of a list that has `remainingCount` more rows to load. */
 export function ShowMoreButton({remainingCount, onPress}) {

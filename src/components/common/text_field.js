@@ -16,6 +16,8 @@ export function TextField({label, error, hint, style, ...inputProps}) {
       </Text>
       <TextInput
         mode="outlined"
+        dense
+        maxFontSizeMultiplier={2}
         aria-label={label}
         error={Boolean(error)}
         keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -38,5 +40,5 @@ export function TextField({label, error, hint, style, ...inputProps}) {
 const useStyles = createThemedStyles(colors => ({
   field: {gap: 6},
   outline: {borderRadius: CARD_RADIUS, borderWidth: 1},
-  input: {fontSize: TYPOGRAPHY.body.fontSize, minHeight: 50, backgroundColor: colors.card},
+  input: {fontSize: TYPOGRAPHY.body.fontSize, backgroundColor: colors.card},
 }));

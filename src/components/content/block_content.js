@@ -8,6 +8,7 @@ import {listVisibleProperties} from '../../format/markup/property_values';
 import {createThemedStyles} from '../../theme/theme';
 import {useGraph} from '../app_context';
 import {Text} from '../common/text';
+import {TextAction} from '../common/text_action';
 import {AssetView} from '../media/asset_view';
 import {VideoEmbed} from '../media/video_embed';
 import {QueryBlock} from '../query/query_block';
@@ -15,12 +16,11 @@ import {PriorityBadge} from '../tasks/priority_badge';
 import {TaskCheckbox} from '../tasks/task_checkbox';
 import {TaskDates} from '../tasks/task_dates';
 import {BlockProperties} from './block_properties';
-import {getBlockTextStyle} from './block_text_style';
+import {getBlockTextStyle, getDirectionStyle} from './block_text_style';
 import {ContentContext} from './content_context';
 import {Embed} from './embed';
 import {FirstLine} from './first_line';
 import {FlowNodes} from './flow_nodes';
-import {TextAction} from './text_action';
 
 /** Native text layout is slow for very long text, so a block shows this much more per request. */
 const TEXT_CHUNK_LENGTH = 10000;
@@ -76,12 +76,13 @@ export const BlockContent = observer(function BlockContent({
   );
   const properties = hidesProperties ? [] : listVisibleProperties(block, config);
   const textStyle = getBlockTextStyle(headingLevel);
+  const mirroredStyle = getDirectionStyle(displayText) && styles.mirrored;
   const renderWidget = widget => (
     <Widget widget={widget} block={block} path={path} getLocator={getLocator} />
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, mirroredStyle]}>
       {Boolean(listLabel) && (
         <Text color="secondaryText" style={textStyle}>
           {listLabel}
@@ -108,7 +109,7 @@ export const BlockContent = observer(function BlockContent({
           )}
         </View>
         {Boolean(fields.scheduled || fields.deadline) && (
-          <TaskDates fields={fields} getLocator={getLocator} />
+          <TaskDates fields={fields} getLocator={getLocator} style={mirroredStyle} />
         )}
         {properties.length > 0 && <BlockProperties properties={properties} format={block.format} />}
       </View>
@@ -118,6 +119,7 @@ export const BlockContent = observer(function BlockContent({
 
 const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', gap: 8, minHeight: getBlockTextStyle().lineHeight},
+  mirrored: {flexDirection: 'row-reverse'},
   body: {flex: 1},
   flow: {gap: 8},
   closed: {color: colors.secondaryText, textDecorationLine: 'line-through'},

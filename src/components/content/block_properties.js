@@ -25,7 +25,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: 8,
-    backgroundColor: colors.pressed,
+    backgroundColor: colors.shade,
   },
   key: {color: colors.secondaryText},
 }));

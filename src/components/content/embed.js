@@ -7,11 +7,11 @@ import {formatCount} from '../../utils/format_count';
 import {useGraph} from '../app_context';
 import {Icon} from '../common/icon';
 import {Text} from '../common/text';
+import {TextAction} from '../common/text_action';
 import {Touchable} from '../common/touchable';
 import {useIndexQuery} from '../hooks/use_index_query';
 import {useOpenTargets} from '../hooks/use_open_targets';
 import {OutlineRows} from './outline_rows';
-import {TextAction} from './text_action';
 
 /** The row limit of an embed by the number of embeds around it. Deeper ones show only a link. */
 const ROW_LIMITS = [30, 8];

@@ -8,7 +8,7 @@ export const useInlineStyles = createThemedStyles(colors => ({
   underline: {textDecorationLine: 'underline'},
   strikethrough: {textDecorationLine: 'line-through'},
   highlight: {backgroundColor: colors.highlight, color: colors.text},
-  code: {fontFamily: MONOSPACE_FONT, fontSize: 15, backgroundColor: colors.pressed},
+  code: {fontFamily: MONOSPACE_FONT, fontSize: 15, backgroundColor: colors.shade},
   math: {fontFamily: MONOSPACE_FONT, fontSize: 15, fontStyle: 'italic'},
   pageLink: {color: colors.accentText},
   missingPageLink: {color: colors.missingLink},

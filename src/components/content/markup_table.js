@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(colors => ({
   table: {borderWidth: 1, borderColor: colors.border, borderRadius: 8, overflow: 'hidden'},
   row: {flexDirection: 'row'},
   laterRow: {borderTopWidth: 1, borderTopColor: colors.border},
-  header: {backgroundColor: colors.pressed},
+  header: {backgroundColor: colors.shade},
   cell: {paddingHorizontal: CELL_PADDING, paddingVertical: 7, fontSize: 15, lineHeight: 21},
   title: {fontWeight: '600'},
 }));

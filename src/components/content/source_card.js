@@ -23,7 +23,7 @@ export function SourceCard({label, note, text}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: {borderRadius: 8, backgroundColor: colors.pressed, overflow: 'hidden'},
+  card: {borderRadius: 8, backgroundColor: colors.shade, overflow: 'hidden'},
   label: {paddingHorizontal: 12, paddingTop: 8, marginBottom: -4},
   source: {paddingHorizontal: 12, paddingVertical: 10},
 }));

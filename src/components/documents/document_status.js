@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useApp, useGraph, useServices} from '../app_context';
 import {describeFileError, describeProblem} from './file_messages';
+import {LoadingRow} from './loading_row';
 import {StatusBanner} from './status_banner';
 import {useFileAction} from './use_file_action';
 import {useShowConflict} from './use_show_conflict';
@@ -73,6 +74,9 @@ function RemovedBanner({openDocument}) {
 /** Says why a page is not saved or not shown, and offers the remedy. Null when all is well. */
 export const DocumentStatus = observer(function DocumentStatus({openDocument}) {
   const {conflict, saveError, problem, removedText, isDestinationBlocked} = openDocument;
+  if (openDocument.state === 'loading') {
+    return <LoadingRow />;
+  }
   if (conflict) {
     return <ConflictBanner openDocument={openDocument} />;
   }

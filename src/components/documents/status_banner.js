@@ -46,5 +46,5 @@ const useStyles = createThemedStyles(colors => ({
   icon: {paddingTop: 2},
   body: {flex: 1},
   actions: {minHeight: 12, flexDirection: 'row', flexWrap: 'wrap', columnGap: 24},
-  action: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+  action: {minHeight: MIN_TOUCH_SIZE, paddingVertical: 8, justifyContent: 'center'},
 }));

@@ -1,11 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {observer} from 'mobx-react-lite';
-import {CONTENT_COLUMN, MARGIN} from '../../theme/tokens';
+import {CONTENT_COLUMN} from '../../theme/tokens';
 import {useGraph} from '../app_context';
 import {StatusBanner} from '../documents/status_banner';
 import {useGraphSwitcher} from './use_graph_switcher';
 
-/** Says that the open graph's directory is gone. Null while it exists. */
+/** Says that the open graph’s directory is gone. Null while it exists. */
 export const MissingGraphBanner = observer(function MissingGraphBanner() {
   const graph = useGraph();
   const showGraphSwitcher = useGraphSwitcher();
@@ -13,11 +13,11 @@ export const MissingGraphBanner = observer(function MissingGraphBanner() {
     return null;
   }
   return (
-    <View style={styles.column}>
+    <View style={CONTENT_COLUMN}>
       <StatusBanner
         isError
         icon="graph"
-        title="This graph's folder is gone"
+        title="This graph’s folder is gone"
         message={`“${graph.name}” was deleted, moved or renamed outside the app. Anything you have not saved is kept, and is written when the folder is back.`}
         actions={[
           {label: 'Rescan', onPress: () => graph.rescan()},
@@ -26,8 +26,4 @@ export const MissingGraphBanner = observer(function MissingGraphBanner() {
       />
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  column: {...CONTENT_COLUMN, paddingHorizontal: MARGIN},
 });

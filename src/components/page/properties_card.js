@@ -45,7 +45,7 @@ const PropertyRow = observer(function PropertyRow({property, format, onEdit}) {
         hitSlop={HIT_SLOP}
         onPress={onEdit}
         style={styles.key}>
-        <Text variant="metadata" color="secondaryText" style={styles.keyText}>
+        <Text variant="metadata" color="secondaryText" numberOfLines={2} style={styles.keyText}>
           {property.key}
         </Text>
       </Touchable>

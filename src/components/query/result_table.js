@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import findLast from 'lodash/findLast';
 import upperFirst from 'lodash/upperFirst';
 import {getPlainText} from '../../format/markup/plain_text';
@@ -38,12 +38,12 @@ function getColumnSize({kind, items}, columnKey) {
   return isLong ? 'long' : 'short';
 }
 
-function getColumnStyles(results, columnKeys) {
+function getColumnStyles(results, columnKeys, fontScale) {
   return columnKeys
     .map(columnKey => getColumnSize(results, columnKey))
     .map(size =>
       isWideTable(columnKeys)
-        ? {flexGrow: 1, width: SCROLLED_COLUMN_WIDTHS[size]}
+        ? {flexGrow: 1, width: SCROLLED_COLUMN_WIDTHS[size] * fontScale}
         : {flex: FITTED_COLUMN_FLEX[size]},
     );
 }
@@ -111,7 +111,8 @@ function ResultCell({columnKey, kind, item, level, targets}) {
 export function ResultTable({results, columnKeys, targets, sortBy, onSort}) {
   const styles = useStyles();
   const {kind, items} = results;
-  const columnStyles = getColumnStyles(results, columnKeys);
+  const {fontScale} = useWindowDimensions();
+  const columnStyles = getColumnStyles(results, columnKeys, fontScale);
   return (
     <View role="table">
       <View role="row" style={styles.row}>

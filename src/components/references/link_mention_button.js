@@ -1,6 +1,6 @@
 import {getBlockLabel} from '../../format/markup/summary';
 import {useApp, useGraph} from '../app_context';
-import {TextAction} from '../content/text_action';
+import {TextAction} from '../common/text_action';
 
 /** Turns the mention of one of `titles` in `block` into a reference, and offers Undo. */
 export function LinkMentionButton({block, titles}) {

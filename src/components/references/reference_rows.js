@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {MARGIN} from '../../theme/tokens';
 import {Text} from '../common/text';
-import {TextAction} from '../content/text_action';
+import {TextAction} from '../common/text_action';
 import {ReferenceCard} from './reference_card';
 
 // A row is `{key, element}`, one cell of the Page screen's flat list.

@@ -4,11 +4,11 @@ import {getBlockFields} from '../../format/block_fields';
 import {getBlockLabel, parseSummary} from '../../format/markup/summary';
 import {normalizeSearchText} from '../../utils/search_text';
 import {useGraph} from '../app_context';
+import {ListRow} from '../cells/list_row';
 import {Text} from '../common/text';
 import {BlockSummary} from '../content/block_summary';
 import {HighlightedText, InlineNodes} from '../content/inline_nodes';
 import {useOpenTargets} from '../hooks/use_open_targets';
-import {ResultRow} from './result_row';
 
 const MAX_CRUMB_LENGTH = 40;
 
@@ -37,7 +37,7 @@ export const BlockResult = observer(function BlockResult({block, terms, onOpen})
   }
 
   return (
-    <ResultRow onPress={revealBlock}>
+    <ListRow onPress={revealBlock}>
       {hasText && <BlockSummary block={block} numberOfLines={3} highlightTerms={terms} />}
       {propertyText !== '' && (
         <Text variant={hasText ? 'metadata' : 'body'} numberOfLines={2}>
@@ -54,6 +54,6 @@ export const BlockResult = observer(function BlockResult({block, terms, onOpen})
         )}
         {formatBreadcrumb(block)}
       </Text>
-    </ResultRow>
+    </ListRow>
   );
 });

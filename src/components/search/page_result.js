@@ -1,8 +1,8 @@
 import {memo} from 'react';
+import {ListRow} from '../cells/list_row';
 import {Text} from '../common/text';
 import {HighlightedText} from '../content/inline_nodes';
 import {useOpenTargets} from '../hooks/use_open_targets';
-import {ResultRow} from './result_row';
 
 function getIconName({path, journalDate}) {
   if (journalDate) {
@@ -26,9 +26,9 @@ export const PageResult = memo(function PageResult({page, terms, onOpen}) {
   }
 
   return (
-    <ResultRow
+    <ListRow
       icon={getIconName(page)}
-      label={alias ? `${title}, also named ${alias}` : title}
+      aria-label={alias ? `${title}, also named ${alias}` : title}
       onPress={openPage}>
       <Text variant="listTitle" numberOfLines={2}>
         <HighlightedText text={title} highlightTerms={terms} />
@@ -38,6 +38,6 @@ export const PageResult = memo(function PageResult({page, terms, onOpen}) {
           Also named <HighlightedText text={alias} highlightTerms={terms} />
         </Text>
       )}
-    </ResultRow>
+    </ListRow>
   );
 });

@@ -2,12 +2,12 @@ import {StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react-lite';
 import {MARGIN, MIN_TOUCH_SIZE} from '../../theme/tokens';
 import {useApp} from '../app_context';
+import {ListRow} from '../cells/list_row';
 import {EmptyState} from '../common/empty_state';
 import {SectionLabel} from '../common/section_label';
 import {SwipeRow} from '../common/swipe_row';
 import {Text} from '../common/text';
 import {Touchable} from '../common/touchable';
-import {ResultRow} from './result_row';
 
 /** What the Search screen shows before anything is typed. */
 export const RecentSearches = observer(function RecentSearches({onSelect}) {
@@ -43,9 +43,9 @@ export const RecentSearches = observer(function RecentSearches({onSelect}) {
             isDestructive: true,
             onPress: () => settings.removeRecentSearch(text),
           }}>
-          <ResultRow icon="history" label={text} onPress={() => onSelect(text)}>
+          <ListRow icon="history" aria-label={text} onPress={() => onSelect(text)}>
             <Text numberOfLines={1}>{text}</Text>
-          </ResultRow>
+          </ListRow>
         </SwipeRow>
       ))}
     </View>

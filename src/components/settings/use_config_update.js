@@ -9,7 +9,7 @@ export function useConfigUpdate() {
       return null;
     } catch {
       return graph.configProblem
-        ? "The graph's config.edn could not be read. See Files with problems in Settings."
+        ? 'The graph’s config.edn could not be read. See Files with problems in Settings.'
         : 'The setting could not be saved. Check that the device has free space.';
     }
   };

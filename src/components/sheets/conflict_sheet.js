@@ -100,5 +100,5 @@ export const ConflictSheet = observer(function ConflictSheet() {
 const styles = StyleSheet.create({
   choices: {gap: 10, marginTop: 6},
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
-  secondaryButton: {flexGrow: 1, minWidth: '45%'},
+  secondaryButton: {flexGrow: 1, minWidth: '48%'},
 });

@@ -19,7 +19,7 @@ export function GraphsSheet() {
   return (
     <Sheet
       title="Graphs"
-      message="To add one from a computer, copy its folder into the app's folder in Files.">
+      message="To add one from a computer, copy its folder into the app’s folder in Files.">
       <GraphList onSelect={graphName => sheetRef.current.hide({graphName})} />
       <CellGroup style={styles.actions}>
         <Cell

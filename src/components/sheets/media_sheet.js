@@ -32,7 +32,7 @@ function describeStep({name, file}) {
         message: 'Check that the device has free space, then choose it again.',
       };
     default:
-      return {title: 'Insert media', message: "A copy is kept in the graph's assets folder."};
+      return {title: 'Insert media', message: 'A copy is kept in the graph’s assets folder.'};
   }
 }
 

@@ -53,7 +53,7 @@ export function RepeaterRows({timestamp, onChange}) {
         />
       </FormRow>
       {repeater && (
-        <FormRow label="Every">
+        <FormRow icon="schedule" label="Every">
           <ChipMenu
             label="Every"
             options={listCountOptions(repeater)}
@@ -63,7 +63,7 @@ export function RepeaterRows({timestamp, onChange}) {
         </FormRow>
       )}
       {repeater && (
-        <FormRow label="If late">
+        <FormRow icon="history" label="If late">
           <ChipMenu
             label="If late"
             options={KIND_OPTIONS}

@@ -10,11 +10,11 @@ import {useEditTaskDate} from './use_edit_task_date';
 const HIT_SLOP = {top: 6, bottom: 18, left: 6, right: 6};
 
 /** A block's scheduled date and deadline, relative to today. Tapping one opens the date sheet. */
-export const TaskDates = observer(function TaskDates({fields, getLocator}) {
+export const TaskDates = observer(function TaskDates({fields, getLocator, style}) {
   const {today} = useApp().clock;
   const editDate = useEditTaskDate();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       {listDateLabels(fields, {today}).map(dateLabel => {
         const {kind, label} = dateLabel;
         return (

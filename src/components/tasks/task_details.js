@@ -19,7 +19,7 @@ export function TaskDetails({dateLabels, pageTitle}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 5},
   // A small basis truncates a long title on the line of the dates instead of wrapping it.
-  page: {flexGrow: 1, flexBasis: 72},
+  page: {flexGrow: 1, flexBasis: 48},
 });

@@ -15,7 +15,7 @@ import {formatCount} from '../../utils/format_count';
 
 function describeGraphs({hasScanError, names}) {
   if (hasScanError) {
-    return "The app's folder could not be read. Tap Rescan to try again.";
+    return 'The app’s folder could not be read. Tap Rescan to try again.';
   }
   if (names.length === 0) {
     return "No graphs yet — create one, or copy a graph folder into the app's folder in Files.";

@@ -52,7 +52,7 @@ export const JournalFileNameScreen = observer(function JournalFileNameScreen({na
         autoCorrect={false}
         value={text}
         error={patternError ?? saveError}
-        hint={patternError ? null : `Today's journal: ${formatExample(pattern)}`}
+        hint={patternError ? null : `Today’s journal: ${formatExample(pattern)}`}
         onChangeText={setText}
       />
       <SectionLabel title="Recommended" />

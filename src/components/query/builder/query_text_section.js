@@ -4,8 +4,8 @@ import {createThemedStyles} from '../../../theme/theme';
 import {CARD_RADIUS, TYPOGRAPHY} from '../../../theme/tokens';
 import {SectionLabel} from '../../common/section_label';
 import {Text} from '../../common/text';
+import {TextAction} from '../../common/text_action';
 import {TextField} from '../../common/text_field';
-import {TextAction} from '../../content/text_action';
 
 /** The generated text of a query that is edited as clauses. */
 export function GeneratedText({text, onEditAsText}) {

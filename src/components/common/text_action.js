@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Text} from '../common/text';
-import {Touchable} from '../common/touchable';
+import {Text} from './text';
+import {Touchable} from './touchable';
 
 const HIT_SLOP = {top: 8, bottom: 8, left: 8, right: 8};
 
