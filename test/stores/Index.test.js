@@ -142,6 +142,17 @@ describe('recovery', () => {
     expect(listReadPaths(graphFiles)).toEqual([]);
   });
 
+  test('a synchronization opens a database that could not be created before', async () => {
+    const {graph, services} = await openTestGraph({files: {'pages/a.md': '- clay\n'}});
+    services.databases.intercept(() => {
+      throw new Error('database or disk is full');
+    });
+    await graph.index.rebuild();
+    services.databases.intercept(() => {});
+    await graph.index.synchronize();
+    expect(graph.index).toMatchObject({isComplete: true, error: null, pageCount: 1});
+  });
+
   test('a failed write leaves the index incomplete until the next synchronization', async () => {
     const {graph, services} = await openTestGraph();
     services.databases.intercept(({method}) => {

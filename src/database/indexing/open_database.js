@@ -49,23 +49,33 @@ async function openIfCurrent(databases, name, signature) {
   return null;
 }
 
-async function createDatabase(databases, name, signature) {
-  await databases.delete(name);
-  const database = await databases.open(name);
+async function createTables(database, signature) {
   await database.executeBatch([
     ...SCHEMA_STATEMENTS.map(sql => [sql, []]),
     ['INSERT INTO metadata (signature) VALUES (?)', [signature]],
   ]);
-  return database;
+}
+
+async function openEmpty(databases, name) {
+  await databases.delete(name);
+  return databases.open(name);
 }
 
 /** Opens the index `name`. It starts empty if it is missing, damaged or outdated, or `isRebuild`. */
 export async function openIndexDatabase(databases, {name, config, isRebuild}) {
   const signature = getIndexSignature(config);
   const currentDatabase = isRebuild ? null : await openIfCurrent(databases, name, signature);
-  const database = currentDatabase ?? (await createDatabase(databases, name, signature));
-  for (const pragma of PRAGMAS) {
-    await database.execute(`PRAGMA ${pragma}`, []);
+  const database = currentDatabase ?? (await openEmpty(databases, name));
+  try {
+    for (const pragma of PRAGMAS) {
+      await database.execute(`PRAGMA ${pragma}`, []);
+    }
+    if (!currentDatabase) {
+      await createTables(database, signature);
+    }
+  } catch (error) {
+    await database.close();
+    throw error;
   }
   return database;
 }

@@ -27,6 +27,7 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
   let stopWatchingConfig = null;
   let automaticRebuildCount = 0;
   let publishTime = 0;
+  let hasOpeningFailed = false;
   let isClosed = false;
 
   function openIndexer({isRebuild}) {
@@ -35,7 +36,12 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
     const databasePromise = Promise.allSettled([indexer?.close()]).then(() =>
       openIndexDatabase(databases, {name: `index/${name}`, config, isRebuild}),
     );
-    indexer = new Indexer({files, config, databasePromise});
+    const openedIndexer = new Indexer({files, config, databasePromise});
+    indexer = openedIndexer;
+    hasOpeningFailed = false;
+    databasePromise.catch(() => {
+      hasOpeningFailed ||= indexer === openedIndexer;
+    });
   }
 
   function reopenIndexer({isRebuild}) {
@@ -109,6 +115,9 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
     queuedSynchronization ??= runExclusively(async () => {
       queuedSynchronization = null;
       setStateIfOpen({error: null});
+      if (hasOpeningFailed && !isClosed) {
+        openIndexer({isRebuild: false});
+      }
       await runOperation(synchronizeIndexer).catch(reportFailure);
       setStateIfOpen({isSynchronizing: queuedSynchronization !== null});
     });
