@@ -64,3 +64,12 @@ test('a date in another spelling finds its journal', async ({page, preview}) => 
   await expect(page.getByLabel('Page menu')).toBeVisible();
   await expect(page.getByText('fired the kiln').filter({visible: true})).toBeVisible();
 });
+
+test('results shrink while the search is typed', async ({page, preview}) => {
+  const text = Array.from({length: 260}, (_, index) => `- note ${index}\n`).join('');
+  await preview.open({files: {'pages/Kiln.md': text}});
+  await searchFor(page, 'n');
+  await expect(page.getByText('Blocks · 199')).toBeVisible();
+  await page.keyboard.type('ote 259', {delay: 40});
+  await expect(page.getByRole('heading', {name: 'Blocks · 1', exact: true})).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useRef} from 'react';
 import {View} from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {createThemedStyles} from '../../theme/theme';
@@ -7,15 +7,10 @@ import {Text} from './text';
 import {Touchable} from './touchable';
 
 /** A list row that reveals one action, `{icon, label, onPress, isDestructive?}`, on a left swipe. */
-export function SwipeRow({action, itemKey, children}) {
+export function SwipeRow({action, children}) {
   const styles = useStyles();
   const swipeableRef = useRef(null);
   const color = action.isDestructive ? 'background' : 'onAccent';
-
-  // A recycled row shows another item, which must not inherit the open state.
-  useEffect(() => {
-    swipeableRef.current.reset();
-  }, [itemKey]);
 
   const runAction = () => {
     swipeableRef.current.close();

@@ -1,16 +1,16 @@
 import {useEffect, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {FlashList} from '@shopify/flash-list';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {CONTENT_COLUMN, MARGIN} from '../../theme/tokens';
 import {IndexingNotice} from './indexing_notice';
 
-const DISABLED = {disabled: true};
-const getRowKey = row => row.key;
-const getRowType = row => row.type;
+const INITIAL_ROW_COUNT = 14;
+const WINDOW_SCREEN_COUNT = 5;
 
 /**
- * A screen of a fixed search `field` above `rows`, `{key, type, ...}`, from the index. It scrolls to
- * the top when `scrollKey` changes. Other props go to the FlashList.
+ * A screen of a fixed search `field` above `rows`, each with a `key`, from the index. It scrolls to
+ * the top when `scrollKey` changes. Other props go to the FlatList.
+ *
+ * FlashList does not fit here: it throws when `rows` shrinks before a row has reported its layout.
  */
 export function FilteredList({field, rows, scrollKey, ...listProps}) {
   const listRef = useRef(null);
@@ -24,14 +24,13 @@ export function FilteredList({field, rows, scrollKey, ...listProps}) {
         {field}
         <IndexingNotice />
       </View>
-      <FlashList
+      <FlatList
         ref={listRef}
         data={rows}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SCREEN_COUNT}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={DISABLED}
         contentContainerStyle={styles.content}
         {...listProps}
       />

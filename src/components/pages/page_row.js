@@ -75,7 +75,7 @@ const ObservingPageRow = observer(function ObservingPageRow({
     : {icon: 'star', label: 'Remove', onPress: () => onToggleFavorite(page)};
 
   return (
-    <SwipeRow itemKey={page.pageKey} action={swipeAction}>
+    <SwipeRow action={swipeAction}>
       <ListRow
         aria-label={`${title}, ${status}, ${formatCount(backlinkCount, 'backlink')}`}
         trailing={backlinkCount > 0 && <BacklinkCount count={backlinkCount} />}
