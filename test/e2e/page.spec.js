@@ -58,10 +58,14 @@ test('Collapse all collapses every parent', async ({page, preview}) => {
   await expectFile(preview, 'pages/Rome.md').toBe('- a\n  collapsed:: true\n\t- b\n');
 });
 
-test('Insert query opens the query builder', async ({page, preview}) => {
-  await openPage(page, preview, 'Rome', {'pages/Rome.md': '- a\n'});
+test('Insert query adds a query at the end of the page', async ({page, preview}) => {
+  await openPage(page, preview, 'Rome', {'pages/Rome.org': '* a\n'});
   await selectMenuItem(page, 'Insert query');
-  await expect(page.getByRole('button', {name: 'Insert', exact: true})).toBeVisible();
+  await page.getByRole('button', {name: 'Edit as text'}).click();
+  await page.getByLabel('Query text').fill('(task TODO)');
+  await page.getByRole('button', {name: 'Insert', exact: true}).click();
+  await expect(page.getByText('Query added at the end of the page')).toBeVisible();
+  await expectFile(preview, 'pages/Rome.org').toBe('* a\n* {{query (task TODO)}}\n');
 });
 
 test('the screen follows a rename', async ({page, preview}) => {

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useGraph} from '../../components/app_context';
+import {useApp, useGraph} from '../../components/app_context';
 import {ScrollScreen} from '../../components/common/scroll_screen';
 import {Text} from '../../components/common/text';
 import {HeaderTextButton} from '../../components/header/header_text_button';
@@ -21,6 +21,7 @@ const SAVE_PROBLEM = {
 /** Builds a query to insert at `locator`, or edits the existing `queryText` of that block. */
 export function QueryBuilderScreen({navigation, route}) {
   const {locator, queryText: previousText, isTable: wasTable = false} = route.params;
+  const {notices} = useApp();
   const {queries} = useGraph();
   const draft = useQueryDraft(previousText ?? '');
   const [isTable, setIsTable] = useState(wasTable);
@@ -40,6 +41,9 @@ export function QueryBuilderScreen({navigation, route}) {
       ? queries.insertQuery(locator, {queryText: draft.text, isTable})
       : queries.replaceQuery(locator, {previousText, queryText: draft.text, isTable}));
     setSaveState(isSaved ? 'saved' : 'failed');
+    if (isSaved && locator.source === undefined) {
+      notices.show({message: 'Query added at the end of the page'});
+    }
   }
 
   const discardDialog = useDiscardConfirmation(isChanged && saveState !== 'saved', {
