@@ -128,3 +128,12 @@ test('the linked references collapse under their heading', async ({page, preview
   await page.getByRole('button', {name: 'Linked references', exact: true}).click();
   await expect(page.getByTestId('reference')).toHaveCount(0);
 });
+
+test('a started task stays under the finger on the TODO page', async ({page, preview}) => {
+  await openPage(page, preview, 'TODO', {'pages/a.md': '- TODO one\n- TODO two\n'});
+  const checkbox = page.getByTestId('reference').getByRole('checkbox').first();
+  await checkbox.click();
+  await expect(checkbox).toHaveAttribute('aria-checked', 'mixed');
+  await checkbox.click();
+  await expectFile(preview, 'pages/a.md').toBe('- DONE one\n- TODO two\n');
+});

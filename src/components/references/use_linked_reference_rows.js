@@ -3,6 +3,7 @@ import {parseReferenceFilters, printReferenceFilters} from '../../format/referen
 import {useGraph} from '../app_context';
 import {useIndexQuery} from '../hooks/use_index_query';
 import {useShowSheet} from '../hooks/use_show_sheet';
+import {useHeldValue} from '../tasks/use_held_value';
 import {LinkedReferencesHeader} from './linked_references_header';
 import {createEntryRows, createErrorRow, createNoteRow} from './reference_rows';
 
@@ -11,6 +12,7 @@ const INITIAL_LIMIT = 20;
 /**
  * Returns the `rows` of the linked references of `page`, and `loadMore` for the end of the list.
  * `setPageProperty(key, value)` stores changed filters in the page's `filters` property.
+ * Call it from an observer.
  */
 export function useLinkedReferenceRows(page, setPageProperty) {
   const {references} = useGraph();
@@ -19,10 +21,16 @@ export function useLinkedReferenceRows(page, setPageProperty) {
   const [limit, setLimit] = useState(INITIAL_LIMIT);
   const filterText = page.properties.find(({key}) => key === 'filters')?.value ?? null;
   const filters = parseReferenceFilters(filterText);
-  const {data, isLoading, error, reload} = useIndexQuery(
+  const {
+    data: latestData,
+    isLoading,
+    error,
+    reload,
+  } = useIndexQuery(
     () => references.listLinked(page.pageKey, {filters, limit}),
     [page.pageKey, filterText, limit],
   );
+  const data = useHeldValue(latestData ?? null);
 
   const changeFilters = newFilters => setPageProperty('filters', printReferenceFilters(newFilters));
 
@@ -59,7 +67,7 @@ export function useLinkedReferenceRows(page, setPageProperty) {
   }
 
   function loadMore() {
-    if (isExpanded && data?.hasMore && !isLoading) {
+    if (isExpanded && latestData?.hasMore && !isLoading) {
       // Every load starts from the first entry, so doubling keeps the total work linear.
       setLimit(2 * limit);
     }
