@@ -1,8 +1,8 @@
-import {getBlockIndent, setBlockIndent, setBlockProperty} from '../../format/block_edits';
+import {createPreamble, setBlockProperty} from '../../format/block_edits';
 import {getBlockFields} from '../../format/block_fields';
 import {parseDocument, printDocument} from '../../format/document';
 import {hasLineEnding, LINE_ENDING, splitLinesWithEndings} from '../../format/line_endings';
-import {getSyntax} from '../../format/syntax';
+import {placeBlock, withBlocks} from '../edit_document';
 import {createBlockItems, getBlockSignature} from './block_items';
 import {mergeSequences, uniteSequences} from './merge_sequences';
 
@@ -22,13 +22,14 @@ function getOutlineItems({blocks}) {
   return createBlockItems(blocks.filter(block => !block.isPreamble));
 }
 
-/** A page has one preamble, so its lines are merged instead of repeating it. */
+/** A page has one preamble, so its lines are merged. Returns it in an array, or no block. */
 function mergePreambles(documents) {
   const {lineEnding} = documents.theirs;
-  const lines = mergeItems(documents, getPreambleLineItems).map(({line}) =>
-    hasLineEnding(line) ? line : line + lineEnding,
+  const items = mergeItems(documents, getPreambleLineItems);
+  const lines = items.map(({line}, index) =>
+    hasLineEnding(line) || index === items.length - 1 ? line : line + lineEnding,
   );
-  return {source: lines.join('')};
+  return lines.length === 0 ? [] : [{...createPreamble(documents.theirs), source: lines.join('')}];
 }
 
 /**
@@ -52,24 +53,13 @@ function adoptBlocks(blocks, theirBlocks, theirs) {
   });
 }
 
-/** Indents each block to its depth. A block from the file keeps an indent that already gives it. */
-function indentBlocks(blocks, theirBlocks, {format, indentUnit}) {
-  const {rootIndent, getChildIndent} = getSyntax(format);
-  const openIndents = [];
+/** Places the blocks that are not from the file, and outdents those whose parent is gone. */
+function placeBlocks(blocks, theirBlocks) {
+  let maximumDepth = 0;
   return blocks.map(block => {
-    const depth = Math.min(block.depth, openIndents.length);
-    const parentIndent = openIndents[depth - 1];
-    const siblingIndent = openIndents[depth];
-    const ownIndent = getBlockIndent(block);
-    const keepsIndent =
-      theirBlocks.has(block) &&
-      ownIndent.length > (parentIndent?.length ?? -1) &&
-      ownIndent.length <= (siblingIndent?.length ?? Infinity);
-    const defaultIndent = depth === 0 ? rootIndent : getChildIndent(parentIndent, indentUnit);
-    const indent = keepsIndent ? ownIndent : (siblingIndent ?? defaultIndent);
-    openIndents.length = depth;
-    openIndents.push(indent === rootIndent ? indent : (siblingIndent ?? indent));
-    return setBlockIndent(block, indent, depth);
+    const depth = Math.min(block.depth, maximumDepth);
+    maximumDepth = depth + 1;
+    return theirBlocks.has(block) && depth === block.depth ? block : placeBlock(block, depth);
   });
 }
 
@@ -90,6 +80,6 @@ export function mergeTexts({base = null, mine, theirs}, format) {
   const theirBlocks = new Set(documents.theirs.blocks);
   const mergedBlocks = mergeItems(documents, getOutlineItems).map(({block}) => block);
   const adoptedBlocks = adoptBlocks(mergedBlocks, theirBlocks, documents.theirs);
-  const blocks = indentBlocks(adoptedBlocks, theirBlocks, documents.theirs);
-  return printDocument({...documents.theirs, blocks: [mergePreambles(documents), ...blocks]});
+  const blocks = [...mergePreambles(documents), ...placeBlocks(adoptedBlocks, theirBlocks)];
+  return printDocument(withBlocks(documents.theirs, blocks));
 }

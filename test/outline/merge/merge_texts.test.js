@@ -20,6 +20,8 @@ describe('mergeTexts', () => {
     ['follows a file that was reformatted', '- a\n\t- b\n', '- a\n\t- b\n\t- c\n', '- a\r\n  - b\r\n', '- a\r\n  - b\r\n  - c\r\n'],
     ['follows a file with lone CR line endings', 'a:: 1\r- a\r', 'a:: 1\n- a\n- b\n', 'a:: 2\r- a\r', 'a:: 2\r- a\r- b\r'],
     ['merges page properties into one preamble', 'a:: 1\n\n- x\n', 'a:: 1\nb:: 2\n\n- x\n', 'a:: 3\n\n- x\n', 'a:: 3\nb:: 2\n\n- x\n'],
+    ['adds no final newline to plain prose', 'a\nb', 'A\nb', 'a\nb', 'A\nb'],
+    ['closes an open fence that would absorb their blocks', '- a\n', '- ```x\n- a\n', '- a\n- ```\n  y\n  ```\n', '- ```x\n  ```\n- a\n- ```\n  y\n  ```\n'],
     ['keeps a code fence whole', '- ```\n  a\n  ```\n', '- ```\n  b\n  ```\n', '- ```\n  c\n  ```\n', '- ```\n  b\n  ```\n- ```\n  c\n  ```\n'],
     ['leaves an id on one version', `- a\n${MARKDOWN_ID}`, `- mine\n${MARKDOWN_ID}`, `- theirs\n${MARKDOWN_ID}`, `- mine\n- theirs\n${MARKDOWN_ID}`],
     ['without a base, repeats no shared block', null, '- Plan\n\t- mine\n', '- Plan\n\t- theirs\n', '- Plan\n\t- theirs\n\t- mine\n'],
