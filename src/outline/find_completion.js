@@ -3,11 +3,14 @@ import {isInsideRegion} from './open_regions';
 const MAX_QUERY_LENGTH = 100;
 
 // Each rule's `opening` matches the line up to the caret and captures the trigger and the query.
-// `closing` matches what a chosen suggestion also replaces after the caret.
+// `closing` matches what a chosen suggestion also replaces after the caret, and `exception` the text
+// after the caret with which the rule does not apply.
 const PAGE_RULE = {
   kind: 'page',
   opening: /(\[\[|【【)((?:(?!\[\[)[^\]】])*)$/,
   closing: /^[^[\]]*\]\]|^】】/,
+  // The target of an Org link with a label.
+  exception: /^[^[\]]*\]\[/,
 };
 const BLOCK_RULE = {kind: 'block', opening: /(\(\((?!\())([^()]*)$/, closing: /^[^()]*\)\)/};
 const TAG_RULE = {kind: 'tag', opening: /(?:^|[^\w#/\\[&])(#)(?!\+)([^\s#[\](),;"]*)$/};
@@ -20,9 +23,9 @@ const PROPERTY_PREFIXES = {
   org: /^\s*(?::|#\+)([^\s:]+): /,
 };
 
-function matchRule({kind, opening, closing}, lineBefore, lineAfter, caretOffset) {
+function matchRule({kind, opening, closing, exception}, lineBefore, lineAfter, caretOffset) {
   const match = opening.exec(lineBefore);
-  if (!match) {
+  if (!match || exception?.test(lineAfter)) {
     return null;
   }
   const [, trigger, query] = match;

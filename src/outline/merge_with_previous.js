@@ -84,6 +84,13 @@ function mergeBlocks(document, targetIndex, index) {
   return {...joined, document: replaceBlock(joined.document, targetIndex, mergedBlock)};
 }
 
+/** Whether a block, other than the preamble, is displayed above the block that holds the caret. */
+export function hasPreviousBlock(document, selection, {zoomBlockKey} = {}) {
+  const {blocks} = document;
+  const index = findCaretIndex(document, selection);
+  return index > 0 && blocks[index].key !== zoomBlockKey && !blocks[index - 1].isPreamble;
+}
+
 /**
  * Handles Backspace at the start of a block: joins it to the row above, which also takes its
  * children, id, properties and dates. Does not apply when one of those would be lost, as when both
@@ -97,14 +104,14 @@ export function mergeWithPrevious(document, selection, {zoomBlockKey} = {}) {
   }
   const isRemovable = blockIndex =>
     isEmptyBlock(blocks[blockIndex]) && !hasChildren(blocks, blockIndex);
-  const targetIndex = findPreviousVisibleIndex(blocks, index);
-  const target = blocks[targetIndex];
-  if (!target || target.isPreamble) {
+  if (!hasPreviousBlock(document, selection)) {
     const hasOtherBlocks = index + 1 < blocks.length;
     return isRemovable(index) && hasOtherBlocks
       ? deleteBlocks(document, selectBlock(blocks[index].key))
       : null;
   }
+  const targetIndex = findPreviousVisibleIndex(blocks, index);
+  const target = blocks[targetIndex];
   if (isRemovable(targetIndex)) {
     return {
       document: deleteBlocks(document, selectBlock(target.key)).document,

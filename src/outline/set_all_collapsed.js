@@ -1,7 +1,6 @@
 import {getBlockFields} from '../format/block_fields';
 import {selectBlockEnd} from './block_text';
 import {setCollapsed} from './collapse';
-import {withBlocks} from './edit_document';
 import {findCaretIndex} from './selection';
 import {findBlockIndex, findPrecedingIndex, getSubtreeEnd, getTopDepth, hasChildren} from './tree';
 
@@ -38,11 +37,12 @@ export function setAllCollapsed(document, selection, {isCollapsed, zoomBlockKey}
   if (!document.blocks.some(isChanged)) {
     return null;
   }
+  // No block moves and no region changes, so the alignment of `withBlocks` is not needed.
   const blocks = document.blocks.map((block, index) =>
     isChanged(block, index) ? setCollapsed(block, isCollapsed, document) : block,
   );
   return {
-    document: withBlocks(document, blocks),
+    document: {...document, blocks},
     selection: isCollapsed
       ? selectVisibleAncestor(document, selection, getTopDepth(document, zoomBlockKey))
       : selection,

@@ -1,7 +1,8 @@
-import {setBlockProperty} from '../format/block_edits';
+import {getEditableText, setBlockProperty} from '../format/block_edits';
 import {getBlockFields, getBlockProperty} from '../format/block_fields';
 import {isMetadataKind, parseLayout, skipMetadataLines} from '../format/block_layout';
 import {scanReferences} from '../format/references';
+import {readBlockPrefix} from '../format/syntax';
 import {insertBlock} from './append_block';
 import {editCaretBlock, getSelectionText} from './block_text';
 import {insertLineBreak} from './insert_line_break';
@@ -39,6 +40,14 @@ function splitText(text, offset, block) {
   };
 }
 
+/** Whether a split would turn the rest of plain Markdown or of a preamble into a bullet. */
+function isInsidePlainProse(block, {head, tail}) {
+  if (block.isPreamble) {
+    return tail !== '' || head.trim() === '';
+  }
+  return !readBlockPrefix(block).hasBullet && tail !== '' && getEditableText(block).includes('\n');
+}
+
 function setListType({document, selection}, listType) {
   const editBlock = block => setBlockProperty(block, LIST_TYPE_KEY, listType, document);
   return editCaretBlock(document, selection, editBlock);
@@ -66,7 +75,7 @@ function insertBelow(document, key, text, zoomBlockKey) {
  * Handles Enter. The text after the caret moves to a new block, and the id, dates and properties
  * stay. At the start of a block, an empty block is inserted above instead, so that the id stays
  * with its text. An empty block is outdented, or leaves its numbered list. Inside a code block or
- * the preamble's prose, Enter is a line break.
+ * prose that has no bullet, Enter is a line break.
  */
 export function splitBlock(document, selection, {zoomBlockKey} = {}) {
   const index = findCaretIndex(document, selection);
@@ -88,7 +97,7 @@ export function splitBlock(document, selection, {zoomBlockKey} = {}) {
 
   const text = oldText.slice(0, selection.start) + oldText.slice(selection.end);
   const parts = splitText(text, skipReference(text, selection.start, block.format), block);
-  if (!parts || (block.isPreamble && (parts.tail !== '' || parts.head.trim() === ''))) {
+  if (!parts || isInsidePlainProse(block, parts)) {
     return insertLineBreak(document, selection);
   }
   const headDocument = setBlockText(document, selection, {text: parts.head}).document;

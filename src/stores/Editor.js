@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
-import {getParent} from 'mobx-state-tree';
+import {getParent, getRoot} from 'mobx-state-tree';
 import {indentBlocks} from '../outline/indent_blocks';
-import {mergeWithPrevious} from '../outline/merge_with_previous';
+import {hasPreviousBlock, mergeWithPrevious} from '../outline/merge_with_previous';
 import {moveBlocks} from '../outline/move_blocks';
 import {pairBrackets} from '../outline/pair_brackets';
 import {pasteOutline} from '../outline/paste_outline';
@@ -15,6 +15,8 @@ import {EditorUndo} from './models/EditorUndo';
 
 // A keyboard can commit a correction and its Enter as one change.
 const ENDS_WITH_ENTER_PATTERN = /^[^\r\n]*\n$/;
+const MERGE_REFUSED_MESSAGE =
+  'Joining these blocks would lose a date, a property or a reference to one of them.';
 
 /** Turns typing and commands into edits of the selected document. */
 export const Editor = EditorUndo.named('Editor').actions(self => {
@@ -87,8 +89,15 @@ export const Editor = EditorUndo.named('Editor').actions(self => {
       }
     },
 
+    /** Joins the block to the one above, or says why that would lose something. */
     mergeWithPrevious() {
-      self.runCommand(mergeWithPrevious);
+      if (self.mode !== 'text' || self.runCommand(mergeWithPrevious)) {
+        return;
+      }
+      const {openDocument, selection, zoomBlockKey} = self;
+      if (hasPreviousBlock(openDocument.document, selection, {zoomBlockKey})) {
+        getRoot(self).notices.show({message: MERGE_REFUSED_MESSAGE});
+      }
     },
 
     /**

@@ -14,7 +14,7 @@ import {findBlockIndex} from '../outline/tree';
 
 // A tag or a property value is complete as typed, so Enter after it starts a new block.
 const KINDS_ACCEPTED_BY_ENTER = ['page', 'block', 'propertyKey', 'command'];
-const CLOSING_BRACKETS_PATTERN = /(?:\]\]|\)\))$/;
+const ONLY_BRACKETS_PATTERN = /^[\])】]*$/;
 
 function formatTag(title, format) {
   const isOneWord = matchReferenceAt(`#${title}`, 0, format)?.target === title;
@@ -40,8 +40,18 @@ export const Suggestions = types
       return openDocument.draft || completion?.query === '' ? completion : null;
     },
 
+    /** The part of the completion that follows the caret, such as its closing brackets. */
+    get textAfterCaret() {
+      const {text, selection} = getParent(self).editor;
+      return self.completion ? text.slice(selection.end, self.completion.end) : '';
+    },
+
+    /** False in the middle of a finished name, which the query is only a part of. */
     get isAcceptedByEnter() {
-      return KINDS_ACCEPTED_BY_ENTER.includes(self.completion?.kind);
+      return (
+        KINDS_ACCEPTED_BY_ENTER.includes(self.completion?.kind) &&
+        ONLY_BRACKETS_PATTERN.test(self.textAfterCaret)
+      );
     },
   }))
   .actions(self => {
@@ -93,22 +103,16 @@ export const Suggestions = types
        * brackets. Returns false when neither applies.
        */
       acceptCompletion() {
-        if (!self.isAcceptedByEnter) {
-          return false;
-        }
-        const {editor} = getGraph();
-        const {query, end} = self.completion;
-        if (self.defaultChoice?.query === query) {
-          self.defaultChoice.choose();
+        const {completion, defaultChoice, textAfterCaret} = self;
+        if (self.isAcceptedByEnter && defaultChoice?.query === completion.query) {
+          defaultChoice.choose();
           return true;
         }
-        const isClosed = CLOSING_BRACKETS_PATTERN.test(
-          editor.text.slice(editor.selection.end, end),
-        );
-        if (isClosed) {
-          editor.replaceText(end, end, '');
+        if (textAfterCaret !== '') {
+          getGraph().editor.replaceText(completion.end, completion.end, '');
+          return true;
         }
-        return isClosed;
+        return false;
       },
 
       /** Resolves with the rows of `index.suggestPages`, then `{title, isNew}` for an unknown name. */

@@ -48,3 +48,7 @@ test('a value in an Org drawer completes for its key', () => {
     query: 'k',
   });
 });
+
+test('the target of an Org link with a label is not completed', () => {
+  expect(findCompletion('[[Kiln][oven]]', 4, 'org')).toBeNull();
+});

@@ -68,3 +68,8 @@ test('keeps the spelling of a hidden key that has to move', () => {
     runOrg('* a|\n:PROPERTIES:\n:CUSTOM_ID: intro\n:END:\n', {text: '```\nb\n```'}).text,
   ).toContain(':CUSTOM_ID: intro\n');
 });
+
+test('closes 20,000 regions that one typed closer would end', () => {
+  const {text} = runOrg(`${'* #+BEGIN_A\n'.repeat(20000)}* |\n`, {text: 'a\n#+END_A'});
+  expect(text).toBe(`${'* #+BEGIN_A\n#+END_A\n'.repeat(20000)}* a\n#+END_A\n`);
+});

@@ -107,3 +107,7 @@ test('ends the last line of a file without a final newline', () => {
 test('writes the line ending of the file', () => {
   expect(runMarkdown('- a|b\r\n- c\r\n').text).toBe('- a\r\n- b\r\n- c\r\n');
 });
+
+test('breaks the line in plain Markdown below a heading', () => {
+  expect(runMarkdown('# Kiln\n\nOne.|\n\nTwo.\n').text).toBe('# Kiln\n\nOne.\n\n\nTwo.\n');
+});

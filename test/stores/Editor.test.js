@@ -83,6 +83,24 @@ test.each([
   expect(await readSavedFile()).toBe(text.replace('TODO a', 'TODO ab'));
 });
 
+describe('Backspace that joins nothing', () => {
+  test('says so when both blocks have a value for one property', async () => {
+    const {app, editor, editBlock} = await openTestEditor({
+      'pages/a.md': '- a\n  room:: 1\n- b\n  room:: 2\n',
+    });
+    editBlock('b\nroom:: 2', 0);
+    editor.mergeWithPrevious();
+    expect(app.notices.current.message).toMatch(/^Joining these blocks would lose/);
+  });
+
+  test('is silent in the first block', async () => {
+    const {app, editor, editBlock} = await openTestEditor({'pages/a.md': '- a\n'});
+    editBlock('a', 0);
+    editor.mergeWithPrevious();
+    expect(app.notices.current).toBeNull();
+  });
+});
+
 describe('an added block', () => {
   test('disappears unwritten when nothing is typed', async () => {
     const {editor, page, graphFiles} = await openText('- a');

@@ -135,6 +135,11 @@ describe('suggestions', () => {
     expect(getInputText()).toBe('a [[kit]]');
   });
 
+  test('leave a finished link as it is when Enter is pressed inside it', async () => {
+    await typeAndPressEnter('a [[kitchen]]', 6);
+    expect(getInputText()).toBe('a [[kitchen]]');
+  });
+
   test('leave Enter after a tag to start a new block', async () => {
     const {readJournal} = await typeAndPressEnter('a #cl');
     expect(await readJournal()).toBe('- a #cl\n-\n- #clay [[Kiln]]\n');
