@@ -21,8 +21,13 @@ export function formatDay(time, today) {
   return upperFirst(formatRelativeDate(formatLocalDate(new Date(time)), today));
 }
 
+/** Formats epoch milliseconds as "Yesterday, 9:38". */
+export function formatDayAndTime(time, today) {
+  return `${formatDay(time, today)}, ${formatTime(time)}`;
+}
+
 /** Formats epoch milliseconds as "9:38" on the day `today`, and otherwise as "Yesterday, 9:38". */
 export function formatMoment(time, today) {
   const isToday = formatLocalDate(new Date(time)) === today;
-  return isToday ? formatTime(time) : `${formatDay(time, today)}, ${formatTime(time)}`;
+  return isToday ? formatTime(time) : formatDayAndTime(time, today);
 }

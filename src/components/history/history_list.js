@@ -1,5 +1,4 @@
-import {StyleSheet, View} from 'react-native';
-import {FlashList} from '@shopify/flash-list';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_HISTORY_DAYS, MAX_HISTORY_MEGABYTES} from '../../storage/history_versions';
 import {CONTENT_COLUMN, MARGIN} from '../../theme/tokens';
@@ -37,11 +36,10 @@ export function HistoryList({query, emptyState, renderVersion}) {
   }
   return (
     <View style={styles.column}>
-      <FlashList
+      <FlatList
         data={query.data}
         keyExtractor={version => version.name}
         renderItem={({item, index}) => renderVersion(item, index)}
-        maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={{paddingBottom: insets.bottom}}
         ListFooterComponent={
           <Text variant="metadata" color="secondaryText" style={styles.limits}>

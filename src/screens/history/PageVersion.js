@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useApp, useGraph} from '../../components/app_context';
 import {LoadingState} from '../../components/common/loading_state';
 import {Text} from '../../components/common/text';
-import {formatDay, formatTime} from '../../components/documents/page_labels';
+import {formatDayAndTime} from '../../components/documents/page_labels';
 import {useFileAction} from '../../components/documents/use_file_action';
 import {HeaderTextButton} from '../../components/header/header_text_button';
 import {HistoryError} from '../../components/history/history_list';
@@ -38,7 +38,7 @@ function VersionHeader({version, savedAt}) {
   return (
     <View style={styles.header}>
       <Text variant="sectionLabel" color="accentText">
-        {formatDay(savedAt, today)}, {formatTime(savedAt)}
+        {formatDayAndTime(savedAt, today)}
       </Text>
       <Text variant="pageTitle" role="heading">
         {version.title}

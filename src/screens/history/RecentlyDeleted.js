@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {useApp, useGraph} from '../../components/app_context';
 import {EmptyState} from '../../components/common/empty_state';
-import {formatDay, formatTime, getPageTitle} from '../../components/documents/page_labels';
+import {formatDayAndTime, getPageTitle} from '../../components/documents/page_labels';
 import {HistoryList} from '../../components/history/history_list';
 import {VersionRow} from '../../components/history/version_row';
 import {useIndexQuery} from '../../components/hooks/use_index_query';
@@ -26,7 +26,7 @@ export const RecentlyDeletedScreen = observer(function RecentlyDeletedScreen() {
           path={page.path}
           version={page}
           title={page.title}
-          subtitle={`${formatDay(page.savedAt, today)}, ${formatTime(page.savedAt)}`}
+          subtitle={formatDayAndTime(page.savedAt, today)}
         />
       )}
       emptyState={

@@ -1,5 +1,4 @@
-import {StyleSheet, View} from 'react-native';
-import {FlashList} from '@shopify/flash-list';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react-lite';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useGraph} from '../../components/app_context';
@@ -57,11 +56,10 @@ export const ProblemsScreen = observer(function ProblemsScreen({navigation}) {
   return (
     <View style={styles.column}>
       <IndexingNotice />
-      <FlashList
+      <FlatList
         data={cards}
         keyExtractor={({title, path}) => `${title} ${path}`}
         renderItem={({item}) => <ProblemCard {...item} />}
-        maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={{paddingBottom: insets.bottom}}
         ListHeaderComponent={
           cards.length > 0 ? (
