@@ -69,6 +69,44 @@ for (const name of ['sunrise.mp4', 'door_chime.mp3']) {
   });
 }
 
+async function openFinishedAudio(page, preview) {
+  await preview.open({
+    files: {
+      [JOURNAL_PATH]: '- ![chime](../assets/chime.mp3)\n',
+      'assets/chime.mp3': fs.readFileSync(getSamplePath('door_chime.mp3')),
+    },
+  });
+  await page.getByRole('button', {name: 'chime, Audio'}).click();
+  await page.getByRole('button', {name: 'Play', exact: true}).waitFor();
+}
+
+test('audio that has ended returns to its start', async ({page, preview}) => {
+  await openFinishedAudio(page, preview);
+
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '0:00 of 0:03');
+});
+
+test('a tap on the middle of the seek bar seeks to half the audio', async ({page, preview}) => {
+  await openFinishedAudio(page, preview);
+  await page.getByRole('slider').click();
+
+  await expect
+    .poll(() => page.locator('video').evaluate(video => video.currentTime / video.duration))
+    .toBeCloseTo(0.5, 1);
+});
+
+test('a wide image keeps its aspect ratio in a narrower row', async ({page, preview}) => {
+  await preview.open({
+    files: {
+      [JOURNAL_PATH]: '- ![plan](../assets/plan.png){:height 200, :width 800}\n',
+      'assets/plan.png': fs.readFileSync(getSamplePath('floor_plan.png')),
+    },
+  });
+
+  const {width, height} = await page.getByRole('button', {name: 'plan, image'}).boundingBox();
+  expect(width / height).toBeCloseTo(4, 1);
+});
+
 test('an image with spaces, %, # and CJK in its name is shown', async ({page, preview}) => {
   await preview.open({
     files: {
@@ -136,6 +174,16 @@ test('the player loads after a tap', async ({page, preview}) => {
   await page.getByRole('button', {name: 'Play YouTube video'}).click();
 
   await expect(page.frameLocator('iframe').getByText('Test player')).toBeVisible();
+});
+
+test('the player stops when its screen is left', async ({page, preview}) => {
+  await preview.open({files: {[JOURNAL_PATH]: YOUTUBE_JOURNAL}});
+  await preview.stubVideoPlayer();
+  await page.getByRole('button', {name: 'Play YouTube video'}).click();
+  await page.locator('iframe').waitFor();
+  await page.getByLabel('Settings', {exact: true}).click();
+
+  await expect(page.locator('iframe')).toHaveCount(0);
 });
 
 test('a player that fails to load shows the placeholder', async ({page, preview}) => {

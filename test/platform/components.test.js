@@ -84,6 +84,16 @@ test('Video reports a file that cannot be played', () => {
   expect(onError).toHaveBeenCalled();
 });
 
+test('Video reports the duration and the position in seconds', () => {
+  const [onLoad, onProgress] = [jest.fn(), jest.fn()];
+  const nativeProps = renderNativeProps(
+    <Video uri="file:///a.mp3" onLoad={onLoad} onProgress={onProgress} />,
+  );
+  nativeProps.onLoad({currentTime: 0, duration: 90});
+  nativeProps.onProgress({currentTime: 12.5, playableDuration: 90, seekableDuration: 90});
+  expect([onLoad.mock.lastCall, onProgress.mock.lastCall]).toEqual([[90], [12.5]]);
+});
+
 describe('WebPlayer', () => {
   test('identifies the app to the player', () => {
     expect(renderNativeProps(<WebPlayer uri={PLAYER_URL} />).source).toEqual({

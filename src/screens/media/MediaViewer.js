@@ -3,8 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {EmptyState} from '../../components/common/empty_state';
 import {LoadingState} from '../../components/common/loading_state';
-import {AudioPlayer, VideoPlayer} from '../../components/media/media_players';
+import {AudioPlayer} from '../../components/media/audio_player';
 import {PdfReader} from '../../components/media/pdf_reader';
+import {VideoPlayer} from '../../components/media/video_player';
 import {ZoomableImage} from '../../components/media/zoomable_image';
 
 const VIEWER_BY_KIND = {
@@ -29,7 +30,7 @@ export function MediaViewerScreen({navigation, route}) {
       <EmptyState
         icon="file"
         title="No preview for this file"
-        message={`Open it from your file manager. It is in the graph's folder at ${asset.path}.`}
+        message={`Open it from your file manager. It is in the graph’s folder at ${asset.path}.`}
       />
     );
   }
