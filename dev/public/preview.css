@@ -76,7 +76,7 @@ body::after {
 }
 
 /* React Navigation's header is 64 high in a browser, and 44 on an iPhone. */
-div:has(> div > div > h1[aria-level='1']):has(> [style*='height']:empty) {
+div[style*='height']:has(> [style*='height']:empty:nth-child(2) + div > div > h1) {
   height: calc(var(--inset-top) + 44px) !important;
 }
 
@@ -97,6 +97,12 @@ div:has(> div > div > h1[aria-level='1']):has(> [style*='height']:empty) {
     border-radius: 44px;
     box-shadow: 0 12px 48px rgb(0 0 0 / 25%);
   }
+}
+
+/* A covered screen keeps its size on a phone. With none, its list would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  content-visibility: hidden;
+  display: flex !important;
 }
 
 * {
