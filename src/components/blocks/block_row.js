@@ -163,7 +163,9 @@ const useStyles = createThemedStyles(colors => ({
   dragged: {opacity: 0.35},
   // The lifted row stays clear of the bullets, where the drop line shows its depth.
   lifted: {
-    transform: [{translateX: 72}, {scale: 0.92}],
+    transformOrigin: 'right',
+    transform: [{translateX: -8}, {scale: 0.8}],
+    opacity: 0.94,
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.card,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',

@@ -1,29 +1,41 @@
-import {useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {RefreshControl} from 'react-native-gesture-handler';
-import {useSharedValue} from 'react-native-reanimated';
 import {useIsFocused} from '@react-navigation/native';
+import {computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
-import {CONTENT_COLUMN} from '../../theme/tokens';
-import {useRescanControl} from '../hooks/use_rescan_control';
 import {useActionContext} from '../keyboard/use_action_context';
-import {findCollapsedAncestorKeys, useBlockReveal, useScrollToReveal} from './block_reveal';
+import {findCollapsedAncestorKeys, useBlockReveal} from './block_reveal';
 import {BlockDrag} from './drag/block_drag';
-import {DraggableList} from './drag/draggable_list';
 import {OutlineContext} from './outline_context';
-import {EMPTY_RANGE, OutlineOverlay} from './outline_overlay';
-import {OutlineRow} from './outline_row';
 import {createOutlineRows, findBlockRowIndex} from './outline_rows';
 import {RowLayouts} from './row_layouts';
+import {RowList} from './row_list';
 import {useEditorLifecycle} from './use_editor_lifecycle';
 import {useToolbarDock} from './use_toolbar_dock';
 
-const INITIAL_ROW_COUNT = 20;
-const BOTTOM_PADDING = 64;
-// After a jump, the rows above the viewport change from their estimated to their real heights.
-const STEADY_POSITION = {minIndexForVisible: 0};
+const NO_ROWS = [];
 
-const renderRow = (row, isLifted) => <OutlineRow row={row} isLifted={isLifted} />;
+/** Returns the list's rows, which are built again only when an argument or a document changes. */
+function useRows({sections, trailingRows, renderTrailingRow, reveal, anchorKey}) {
+  return useMemo(
+    () =>
+      computed(() => {
+        // Undo can put the caret under a collapsed block, which is then displayed open.
+        const expandedKeys = new Set([
+          ...reveal.expandedKeys,
+          ...findCollapsedAncestorKeys(sections, anchorKey),
+        ]);
+        return createOutlineRows(sections, {expandedKeys, editedBlockKey: anchorKey}).concat(
+          trailingRows.map(row => ({
+            type: 'trailing',
+            key: `trailing:${row.key}`,
+            render: () => renderTrailingRow(row),
+          })),
+        );
+      }),
+    [sections, trailingRows, renderTrailingRow, reveal, anchorKey],
+  ).get();
+}
 
 /**
  * The editable outline of one or more documents, as one flat list.
@@ -34,17 +46,15 @@ const renderRow = (row, isLifted) => <OutlineRow row={row} isLifted={isLifted} /
  */
 export const OutlineList = observer(function OutlineList({
   sections,
-  trailingRows = [],
+  trailingRows = NO_ROWS,
   renderTrailingRow,
   revealBlockKey,
   onEndReached,
+  onScrollOffsetChange,
 }) {
   // Every row renders again when this changes, so the first one is kept.
   const [actionContext] = useState(useActionContext());
   const {editor, notices} = actionContext;
-  const listRef = useRef(null);
-  const inputRange = useSharedValue(EMPTY_RANGE);
-  const [viewport] = useState({offset: 0, height: 0});
   const [rowLayouts] = useState(() => new RowLayouts());
   const [drag] = useState(() => new BlockDrag({editor, notices, rowLayouts}));
   const reveal = useBlockReveal(sections, revealBlockKey);
@@ -55,65 +65,23 @@ export const OutlineList = observer(function OutlineList({
 
   // A screen in the background does not follow the editor.
   const anchorKey = useIsFocused() ? editor.anchorKey : null;
-  // Undo can put the caret under a collapsed block, which is then displayed open.
-  const expandedKeys = new Set([
-    ...reveal.expandedKeys,
-    ...findCollapsedAncestorKeys(sections, anchorKey),
-  ]);
-  const rows = [
-    ...createOutlineRows(sections, {expandedKeys, editedBlockKey: anchorKey}),
-    ...trailingRows.map(row => ({
-      type: 'trailing',
-      key: `trailing:${row.key}`,
-      render: () => renderTrailingRow(row),
-    })),
-  ];
+  const rows = useRows({sections, trailingRows, renderTrailingRow, reveal, anchorKey});
   rowLayouts.setRows(rows);
 
   const selectedRowIndex = findBlockRowIndex(rows, anchorKey);
   const isEditing = useEditorLifecycle(sections, selectedRowIndex !== -1);
   const {dock, coveredHeight} = useToolbarDock(isEditing);
-  // The list's scroll view comes from gesture-handler, and yields only to that library's control.
-  const refreshControl = <RefreshControl {...useRescanControl().props} />;
-  const initialScrollIndex = useScrollToReveal(reveal, rowLayouts, listRef);
-
-  const overlay = (
-    <OutlineOverlay
-      editedRow={isEditing && editor.mode === 'text' ? rows[selectedRowIndex] : null}
-      editedRowIndex={selectedRowIndex}
-      listRef={listRef}
-      viewport={viewport}
-      coveredHeight={coveredHeight}
-      inputRange={inputRange}
-    />
-  );
 
   return (
     <OutlineContext.Provider value={outline}>
-      <View
-        testID="outline-frame"
-        style={styles.fill}
-        onLayout={({nativeEvent}) => (viewport.height = nativeEvent.layout.height)}>
-        <DraggableList
-          ref={listRef}
-          testID="outline"
+      <View style={styles.fill}>
+        <RowList
           rows={rows}
-          renderRow={renderRow}
-          getItemLayout={rowLayouts.getItemLayout}
-          strictMode
-          initialScrollIndex={initialScrollIndex}
-          initialNumToRender={INITIAL_ROW_COUNT}
-          maintainVisibleContentPosition={revealBlockKey == null ? undefined : STEADY_POSITION}
-          drag={drag}
-          inputRange={inputRange}
-          onScrollOffsetChange={offset => (viewport.offset = offset)}
+          editedRowIndex={isEditing && editor.mode === 'text' ? selectedRowIndex : -1}
+          coveredHeight={coveredHeight}
+          hasRevealedBlock={revealBlockKey != null}
           onEndReached={onEndReached}
-          onEndReachedThreshold={1}
-          keyboardShouldPersistTaps="always"
-          refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, {paddingBottom: coveredHeight + BOTTOM_PADDING}]}
-          ListFooterComponent={overlay}
-          ListFooterComponentStyle={[StyleSheet.absoluteFill, styles.overlay]}
+          onScrollOffsetChange={onScrollOffsetChange}
         />
         {dock}
       </View>
@@ -123,6 +91,4 @@ export const OutlineList = observer(function OutlineList({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  content: {...CONTENT_COLUMN, flexGrow: 1},
-  overlay: {zIndex: 1, pointerEvents: 'box-none'},
 });

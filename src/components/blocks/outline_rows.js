@@ -5,6 +5,11 @@ import {findBlockIndex, getSubtreeEnd, hasChildren} from '../../outline/tree';
 // Rows keep their identity while nothing about them changes, so the list skips their cells.
 const rowsByBlock = new WeakMap();
 
+function isMarkedCollapsed(block) {
+  // The text search spares parsing the fields of every parent of a long page.
+  return /collapsed/i.test(block.source) && getBlockFields(block).isCollapsed;
+}
+
 function reuseRow(row) {
   const previousRow = rowsByBlock.get(row.block);
   const isUnchanged =
@@ -44,13 +49,13 @@ function appendBlockRows(rows, section, {expandedKeys, editedBlockKey}) {
       isParent &&
       block.key !== zoomBlockKey &&
       !expandedKeys.has(block.key) &&
-      getBlockFields(block).isCollapsed;
+      isMarkedCollapsed(block);
     const hidesProperties = block.isPreamble && hidesPageProperties;
     if (block.key === editedBlockKey || !isBlankPreamble(block, hidesProperties)) {
       rows.push(
         reuseRow({
           type: 'block',
-          key: `block:${block.key}`,
+          key: block.key,
           openDocument,
           zoomBlockKey,
           block,

@@ -11,9 +11,11 @@ const EDGE_SCROLL_DISTANCE = 72;
 const EDGE_SCROLL_STEP = 200;
 const UNREACHABLE_DISTANCE = 1e6;
 
-// In screens. The lifted row disappears when its cell leaves the rendered window.
+// In screens. The lifted row disappears when its cell leaves the rendered window, so the window
+// widens once a drag has scrolled the list by FAR_DRAG_DISTANCE points.
 const WINDOW_SIZE = 5;
-const DRAG_WINDOW_SIZE = 31;
+const FAR_DRAG_WINDOW_SIZE = 31;
+const FAR_DRAG_DISTANCE = 300;
 
 const getCellKey = ({key, liftCount}) => (liftCount ? `${key}:${liftCount}` : key);
 
@@ -35,16 +37,20 @@ export function DraggableList({
   ...listProps
 }) {
   const [listValues, setListValues] = useState({});
-  const [isDragging, setIsDragging] = useState(false);
+  const [isDraggingFar, setIsDraggingFar] = useState(false);
   const [liftCounts, setLiftCounts] = useState({});
   const liftFunctions = useRef(new Map());
   const finger = useRef(null);
+  const liftScrollOffset = useRef(0);
   const swipeRef = useRef();
 
   const reportFinger = useCallback(
     scrollOffset => {
       if (finger.current) {
         drag.move(finger.current.translationX, finger.current.y + scrollOffset);
+        if (Math.abs(scrollOffset - liftScrollOffset.current) > FAR_DRAG_DISTANCE) {
+          setIsDraggingFar(true);
+        }
       }
     },
     [drag],
@@ -66,7 +72,7 @@ export function DraggableList({
         // With no size, the cell pushes no row aside, and the finger alone decides edge scrolling.
         activeCellSize.set(0);
         activeCellOffset.set(offsetY);
-        setIsDragging(true);
+        liftScrollOffset.current = scrollOffset.get();
       }
     }
 
@@ -84,7 +90,7 @@ export function DraggableList({
         drag.end(isDropped);
         // The list ends its drag when a key changes, and the new cell has no leftover translation.
         setLiftCounts(counts => ({...counts, [key]: (counts[key] ?? 0) + 1}));
-        setIsDragging(false);
+        setIsDraggingFar(false);
       }
     }
 
@@ -150,7 +156,7 @@ export function DraggableList({
           activationDistance={UNREACHABLE_DISTANCE}
           autoscrollThreshold={EDGE_SCROLL_DISTANCE}
           autoscrollSpeed={EDGE_SCROLL_STEP}
-          windowSize={isDragging ? DRAG_WINDOW_SIZE : WINDOW_SIZE}
+          windowSize={isDraggingFar ? FAR_DRAG_WINDOW_SIZE : WINDOW_SIZE}
           containerStyle={styles.fill}
           style={styles.fill}
           {...listProps}
