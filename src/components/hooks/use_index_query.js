@@ -1,4 +1,5 @@
 import {NavigationContext} from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import {autorun} from 'mobx';
 import pLimit from 'p-limit';
 import {useCallback, useContext, useEffect, useState} from 'react';
@@ -36,7 +37,9 @@ export function useIndexQuery(loadResult, dependencies) {
           error => ({data: undefined, error}),
         );
       if (!isObsolete) {
-        setOutcome({load, ...result});
+        // Most changes of the index leave a result as it was, and then nothing renders again.
+        const newOutcome = {load, ...result};
+        setOutcome(previous => (isEqual(previous, newOutcome) ? previous : newOutcome));
       }
     }
 

@@ -1,16 +1,21 @@
+import {useMemo} from 'react';
 import {ScrollView, View} from 'react-native';
+import {computed} from 'mobx';
 import {observer} from 'mobx-react-lite';
 import {createThemedStyles} from '../../theme/theme';
 import {IconButton} from '../common/icon_button';
 import {isActionEnabled, useActionContext} from './use_action_context';
 
 const ActionButton = observer(function ActionButton({action, context}) {
+  const {graph} = context;
+  // Most edits change no button, and then none renders.
+  const isEnabled = useMemo(() => computed(() => isActionEnabled(action, graph)), [action, graph]);
   return (
     <IconButton
       icon={action.icon}
       label={action.label}
       color={action.isDestructive ? 'danger' : 'text'}
-      isDisabled={!isActionEnabled(action, context.graph)}
+      isDisabled={!isEnabled.get()}
       onPress={() => action.perform(context)}
     />
   );

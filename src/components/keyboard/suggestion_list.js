@@ -1,5 +1,5 @@
 import {useEffect, useLayoutEffect, useRef} from 'react';
-import {ScrollView, View, useWindowDimensions} from 'react-native';
+import {FlatList, View, useWindowDimensions} from 'react-native';
 import {observer} from 'mobx-react-lite';
 import {createThemedStyles} from '../../theme/theme';
 import {CONTENT_COLUMN, MARGIN, MIN_TOUCH_SIZE} from '../../theme/tokens';
@@ -9,6 +9,9 @@ import {Text} from '../common/text';
 // Part of a row shows that the list scrolls. A small screen keeps room for the edited line.
 const MAX_HEIGHT = MIN_TOUCH_SIZE * 3.75;
 const MAX_HEIGHT_RATIO = 0.2;
+const VISIBLE_ROW_COUNT = Math.ceil(MAX_HEIGHT / MIN_TOUCH_SIZE);
+
+const renderRow = ({item}) => item;
 
 /**
  * Shows `items` by `renderItem(item, onPress)`, or else `emptyMessage`, or else nothing. A tap
@@ -26,9 +29,9 @@ export const SuggestionList = observer(function SuggestionList({
   const styles = useStyles();
   const {suggestions} = useGraph();
   const {height} = useWindowDimensions();
-  const scrollViewRef = useRef(null);
+  const listRef = useRef(null);
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({y: 0, animated: false});
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [query]);
 
   const hasDefaultChoice = suggestions.isAcceptedByEnter && items.length > 0 && !isFirstItemStale;
@@ -49,18 +52,19 @@ export const SuggestionList = observer(function SuggestionList({
   ));
   return (
     <View aria-label="Suggestions" style={styles.panel}>
-      <ScrollView
-        ref={scrollViewRef}
-        keyboardShouldPersistTaps="always"
-        style={{maxHeight: Math.min(MAX_HEIGHT, height * MAX_HEIGHT_RATIO)}}>
-        {rows.length > 0 ? (
-          rows
-        ) : (
+      <FlatList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={VISIBLE_ROW_COUNT}
+        ListEmptyComponent={
           <Text variant="metadata" color="secondaryText" style={styles.message}>
             {emptyMessage}
           </Text>
-        )}
-      </ScrollView>
+        }
+        keyboardShouldPersistTaps="always"
+        style={{maxHeight: Math.min(MAX_HEIGHT, height * MAX_HEIGHT_RATIO)}}
+      />
     </View>
   );
 });

@@ -10,6 +10,8 @@ import {useRescanControl} from '../../components/hooks/use_rescan_control';
 import {IndexingNotice} from '../../components/index_status/indexing_notice';
 import {CONTENT_COLUMN, MARGIN} from '../../theme/tokens';
 
+const WINDOW_SCREEN_COUNT = 5;
+
 export const AgendaScreen = observer(function AgendaScreen() {
   const agenda = useAgenda();
   const {rows, today} = agenda;
@@ -44,6 +46,7 @@ export const AgendaScreen = observer(function AgendaScreen() {
       <FlatList
         data={rows}
         renderItem={renderRow}
+        windowSize={WINDOW_SCREEN_COUNT}
         refreshControl={rescanControl}
         ListHeaderComponent={<AgendaEmptyState agenda={agenda} />}
         contentContainerStyle={styles.content}
