@@ -11,7 +11,7 @@ import {listMentioningPaths} from './rename_planning';
 // Every step is atomic and does nothing when it is already done, so running the steps again
 // completes a rename that was interrupted at any point.
 
-const CONCURRENT_FILE_COUNT = 8;
+const CONCURRENT_FILE_COUNT = 16;
 const FILES_PER_INDEX_UPDATE = 100;
 
 async function moveUnlessDone({documents, files}, fromPath, toPath) {
