@@ -17,6 +17,7 @@ import {PageHeaderButtons} from './page_header_buttons';
 import {useLocatedBlockKey} from './use_located_block_key';
 import {useNamespaceRows} from './use_namespace_rows';
 import {usePageEdits} from './use_page_edits';
+import {useScrolledTitle} from './use_scrolled_title';
 
 const INDEXING_ROW = {key: 'indexing', element: <IndexingNotice />};
 
@@ -59,6 +60,8 @@ export const PageOutline = observer(function PageOutline({
   const linkedReferences = useLinkedReferenceRows(page, edits.setProperty);
   const unlinkedRows = useUnlinkedReferenceRows(page);
   const blockReferenceRows = useBlockReferenceRows(isZoomed ? getBlockFields(zoomBlock).id : null);
+  const handleScrollOffsetChange = useScrolledTitle(page.title);
+
   const closePage = () => navigation.dispatch(createClosePageAction(path));
 
   useEditingHeader(() => (
@@ -99,6 +102,7 @@ export const PageOutline = observer(function PageOutline({
         trailingRows={trailingRows}
         renderTrailingRow={renderTrailingRow}
         revealBlockKey={revealBlockKey}
+        onScrollOffsetChange={handleScrollOffsetChange}
         onEndReached={isZoomed ? undefined : linkedReferences.loadMore}
       />
       {dialog}
