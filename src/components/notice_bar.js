@@ -3,7 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {Snackbar} from 'react-native-paper';
 import {FullWindowOverlay} from 'react-native-screens';
-import {CARD_RADIUS, CONTENT_COLUMN} from '../theme/tokens';
+import {CARD_RADIUS, CONTENT_COLUMN, MIN_TOUCH_SIZE} from '../theme/tokens';
 import {useApp} from './app_context';
 
 const DURATION_MS = 4000;
@@ -40,7 +40,9 @@ export const NoticeBar = observer(function NoticeBar() {
         <Snackbar
           visible
           duration={onAction ? DURATION_WITH_ACTION_MS : DURATION_MS}
-          action={onAction && {label: actionLabel, onPress: () => onAction()}}
+          action={
+            onAction && {label: actionLabel, onPress: () => onAction(), contentStyle: styles.action}
+          }
           onDismiss={() => notices.dismiss(id)}
           wrapperStyle={styles.wrapper}
           style={styles.snackbar}>
@@ -54,5 +56,6 @@ export const NoticeBar = observer(function NoticeBar() {
 const styles = StyleSheet.create({
   overlay: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
   wrapper: {...CONTENT_COLUMN, bottom: BOTTOM_OFFSET},
+  action: {minHeight: MIN_TOUCH_SIZE},
   snackbar: {borderRadius: CARD_RADIUS},
 });

@@ -60,7 +60,7 @@ export function MonthGrid({month, today, markedDates, weekStartsOn, onSelect}) {
   };
 
   return (
-    <View>
+    <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weeks[0].map(day => (
           <Text
@@ -83,6 +83,8 @@ export function MonthGrid({month, today, markedDates, weekStartsOn, onSelect}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  // Seven touch targets fit a 320 pt screen only within the sheet's padding.
+  grid: {marginHorizontal: -10},
   week: {flexDirection: 'row'},
   weekday: {flex: 1, paddingVertical: 8, textAlign: 'center'},
   cell: {flex: 1, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center'},

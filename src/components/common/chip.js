@@ -4,7 +4,7 @@ import {Icon} from './icon';
 import {Text} from './text';
 import {Touchable} from './touchable';
 
-const HIT_SLOP = {top: 6, bottom: 6};
+const HIT_SLOP = {top: 6, bottom: 6, left: 4, right: 4};
 
 /**
  * A pill, tinted when `isSelected`. Without `onPress` it is only the drawing, which serves as the

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Text} from './text';
 import {Touchable} from './touchable';
 
-const HIT_SLOP = {top: 8, bottom: 8, left: 8, right: 8};
+const HIT_SLOP = {top: 8, bottom: 8, left: 10, right: 10};
 
 /** A compact accent-coloured action inside a card or a block. */
 export function TextAction({label, accessibilityLabel = label, onPress}) {

@@ -6,6 +6,7 @@ import {formatCount} from '../../utils/format_count';
 import {Bullet} from '../blocks/bullet';
 import {SectionLabel} from '../common/section_label';
 import {Text} from '../common/text';
+import {FirstLine} from '../content/first_line';
 
 const MAX_LEADING_LENGTH = 60;
 
@@ -27,9 +28,9 @@ function DifferingBlock({text, otherText}) {
   const spans = text === '' ? [] : trimLeadingSpan(compareWords(text, otherText).first);
   return (
     <View style={styles.row}>
-      <View style={styles.bullet}>
+      <FirstLine>
         <Bullet />
-      </View>
+      </FirstLine>
       <Text numberOfLines={6} color={text ? 'text' : 'secondaryText'} style={styles.text}>
         {text === '' && 'Empty block'}
         {spans.map((span, index) => (
@@ -76,7 +77,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   tintedCard: {backgroundColor: colors.accentTint},
   row: {flexDirection: 'row', gap: 6},
-  bullet: {paddingTop: 4},
   text: {flex: 1},
   highlight: {backgroundColor: colors.highlight},
 }));

@@ -18,7 +18,7 @@ export const MissingGraphBanner = observer(function MissingGraphBanner() {
         isError
         icon="graph"
         title="This graph’s folder is gone"
-        message={`“${graph.name}” was deleted, moved or renamed outside the app. Anything you have not saved is kept, and is written when the folder is back.`}
+        message={`“${graph.name}” was moved or deleted outside the app. Unsaved text is kept until it is back.`}
         actions={[
           {label: 'Rescan', onPress: () => graph.rescan()},
           {label: 'Switch graph', onPress: showGraphSwitcher},

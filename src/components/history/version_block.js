@@ -4,6 +4,7 @@ import {createThemedStyles} from '../../theme/theme';
 import {MARGIN} from '../../theme/tokens';
 import {Bullet} from '../blocks/bullet';
 import {Text} from '../common/text';
+import {FirstLine} from '../content/first_line';
 
 const INDENT_WIDTH = 22;
 const MAX_INDENT_LEVEL = 6;
@@ -15,7 +16,9 @@ export function VersionBlock({block, isChanged}) {
   const marginLeft = Math.min(block.depth, MAX_INDENT_LEVEL) * INDENT_WIDTH;
   return (
     <View style={[styles.row, isChanged && styles.changed]}>
-      <View style={[styles.bullet, {marginLeft}]}>{!block.isPreamble && <Bullet />}</View>
+      <View style={[styles.bullet, {marginLeft}]}>
+        <FirstLine>{!block.isPreamble && <Bullet />}</FirstLine>
+      </View>
       <Text selectable style={styles.text}>
         {getEditableText(block).slice(0, MAX_TEXT_LENGTH)}
       </Text>
@@ -26,6 +29,6 @@ export function VersionBlock({block, isChanged}) {
 const useStyles = createThemedStyles(colors => ({
   row: {minHeight: 36, flexDirection: 'row', gap: 6, paddingVertical: 6, paddingHorizontal: MARGIN},
   changed: {backgroundColor: colors.accentTint},
-  bullet: {width: 16, paddingTop: 4},
+  bullet: {width: 16},
   text: {flex: 1},
 }));

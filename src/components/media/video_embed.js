@@ -45,7 +45,7 @@ function EmbeddedPlayer({video}) {
           <Icon name="play" size={22} color="onAccent" />
         </View>
         <Text variant="control">Play on {video.providerName}</Text>
-        <Text variant="metadata" color="secondaryText" numberOfLines={1}>
+        <Text variant="metadata" color="secondaryText" numberOfLines={1} style={styles.url}>
           {video.pageUrl}
         </Text>
       </Touchable>
@@ -98,5 +98,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: 26,
     backgroundColor: colors.accent,
   },
+  url: {paddingHorizontal: 12},
   player: {position: 'absolute', width: '100%', height: '100%'},
 }));

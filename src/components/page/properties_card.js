@@ -9,7 +9,7 @@ import {Touchable} from '../common/touchable';
 import {InlineNodes} from '../content/inline_nodes';
 import {useOpenTargets} from '../hooks/use_open_targets';
 
-const HIT_SLOP = {top: 8, bottom: 8};
+const HIT_SLOP = {top: 9, bottom: 9};
 
 function TagPills({nodes}) {
   const styles = useStyles();

@@ -13,7 +13,7 @@ import {BlockErrorBoundary} from '../errors/block_error_boundary';
 import {useOpenTargets} from '../hooks/use_open_targets';
 import {LinkMentionButton} from './link_mention_button';
 
-const TITLE_HIT_SLOP = {top: 12, bottom: 4};
+const TITLE_HIT_SLOP = {top: 16, bottom: 8};
 
 /**
  * One entry of a references list. The consecutive entries of a page draw one card, from

@@ -12,6 +12,7 @@ export const MaintenanceSettings = observer(function MaintenanceSettings() {
   const {configProblem, documents, index} = useGraph();
   const navigation = useNavigation();
   const {progress} = index;
+  const isIndexing = !index.isComplete && !index.error;
   const problemCount =
     index.problems.length + documents.blockedDocuments.length + (configProblem ? 1 : 0);
 
@@ -29,7 +30,7 @@ export const MaintenanceSettings = observer(function MaintenanceSettings() {
       <Cell
         icon="refresh"
         title="Re-index graph"
-        value={progress && formatProgress(progress)}
+        value={isIndexing && (progress ? formatProgress(progress) : 'Indexing…')}
         footer={progress && <ProgressBar progress={progress} style={styles.progress} />}
         onPress={progress ? undefined : rebuildIndex}
       />

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSheetRef} from 'react-native-actions-sheet';
 import {observer} from 'mobx-react-lite';
 import {getPageKey} from '../../format/page_identity';
@@ -15,12 +15,15 @@ import {Text} from '../common/text';
 import {useIndexQuery} from '../hooks/use_index_query';
 import {Sheet} from './sheet';
 
+// With less width for its title, a row wraps its choices onto a second line.
+const MIN_LABEL_WIDTH = 110;
 const MAX_ROW_COUNT = 30;
 /** With more pages than this, the sheet has a search field. */
 const SEARCH_THRESHOLD = 8;
 
 /** `isIncluded` is true, false, or undefined for a page that is not filtered by. */
 function FilterRow({option, isIncluded, onChange}) {
+  const {fontScale} = useWindowDimensions();
   const renderChoice = (label, value) => (
     <Chip
       label={label}
@@ -31,14 +34,16 @@ function FilterRow({option, isIncluded, onChange}) {
   );
   return (
     <View style={styles.row}>
-      <View style={styles.labels}>
+      <View style={[styles.labels, {flexBasis: MIN_LABEL_WIDTH * fontScale}]}>
         <Text numberOfLines={2}>{option.title}</Text>
         <Text variant="metadata" color="secondaryText">
           {formatCount(option.count, 'reference')}
         </Text>
       </View>
-      {renderChoice('With', true)}
-      {renderChoice('Without', false)}
+      <View style={styles.choices}>
+        {renderChoice('With', true)}
+        {renderChoice('Without', false)}
+      </View>
     </View>
   );
 }
@@ -103,11 +108,13 @@ const styles = StyleSheet.create({
   search: {marginBottom: 8},
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 8,
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 5,
   },
-  labels: {flex: 1},
+  choices: {flexDirection: 'row', gap: 8},
+  labels: {flexGrow: 1},
   done: {marginTop: 12},
 });
