@@ -96,3 +96,10 @@ defineScene('problems-empty', async ({page, preview}) => {
   await openSetting(page, 'Files with problems');
   await waitForText(page, 'No problems');
 });
+
+defineScene('deleted-outside', async ({page, preview}) => {
+  await openSamplePage({page, preview}, 'Roadmap');
+  preview.deleteFile('pages/Roadmap.md');
+  await preview.resume();
+  await waitForText(page, 'deleted or renamed outside');
+});

@@ -1,3 +1,6 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
 import {editBlock, liftBlock, swipeBlock} from '../../../test/e2e/outline_actions';
 import {openSampleGraph, pressButton, waitForText} from '../actions';
 import {defineScene, defineTransientScene} from '../define_scene';
@@ -29,6 +32,7 @@ defineScene('editor-commands', async ({page, preview}) => {
 defineScene('editor-block-menu', async ({page, preview}) => {
   await startEditing({page, preview});
   await pressButton(page, 'Block menu');
+  await waitForText(page, 'Copy text');
 });
 
 defineScene('editor-move-to-page', async ({page, preview}) => {
@@ -41,11 +45,25 @@ defineScene('editor-move-to-page', async ({page, preview}) => {
 defineScene('editor-media-sheet', async ({page, preview}) => {
   await startEditing({page, preview});
   await pressButton(page, 'Insert media');
+  await waitForText(page, 'Photo library');
+});
+
+defineScene('editor-large-file', async ({page, preview}) => {
+  await startEditing({page, preview});
+  const filePath = path.join(preview.documentsDirectory, 'Site visit.mp4');
+  fs.writeFileSync(filePath, '');
+  fs.truncateSync(filePath, 150 * 1024 * 1024);
+  await pressButton(page, 'Insert media');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Import a file/);
+  await (await fileChooser).setFiles(filePath);
+  await waitForText(page, 'Add this large file?');
 });
 
 defineScene('editor-date-sheet', async ({page, preview}) => {
   await startEditing({page, preview});
   await pressButton(page, 'Schedule');
+  await waitForText(page, 'Next week');
 });
 
 defineScene('editor-selection', async ({page, preview}) => {

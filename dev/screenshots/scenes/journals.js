@@ -31,6 +31,7 @@ defineScene('journals-international', async ({page, preview}) => {
 defineScene('journals-calendar', async ({page, preview}) => {
   await openSampleGraph({page, preview});
   await pressButton(page, 'Go to date');
+  await waitForText(page, 'March 2025');
 });
 
 defineScene('capture', async ({page, preview}) => {

@@ -31,8 +31,8 @@ for (const [sceneName, buttonName] of Object.entries(BUTTON_NAMES_BY_SCENE)) {
   defineScene(sceneName, async ({page, preview}) => {
     await openMediaOutline({page, preview});
     await page.getByRole('button', {name: buttonName}).first().click();
-    await page.getByRole('button', {name: 'Back'}).waitFor();
-    await page.getByLabel('Loading').waitFor({state: 'hidden'});
+    await page.getByRole('button', {name: 'Back', exact: true}).waitFor();
+    await page.getByRole('progressbar').first().waitFor({state: 'hidden'});
   });
 }
 

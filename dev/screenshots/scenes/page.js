@@ -47,11 +47,13 @@ defineTransientScene('page-references', async ({page, preview}) => {
 defineScene('page-reference-filter', async ({page, preview}) => {
   await openSamplePage({page, preview}, 'Kitchen remodel');
   await pressButton(page, 'Filter linked references');
+  await waitForText(page, 'Without');
 });
 
 defineScene('page-property-sheet', async ({page, preview}) => {
   await openSamplePage({page, preview}, 'Kitchen remodel');
   await pressButton(page, 'Edit property status');
+  await waitForText(page, 'Remove property');
 });
 
 defineTransientScene('page-menu', async ({page, preview}) => {
@@ -68,4 +70,13 @@ defineScene('page-rename', async ({page, preview}) => {
 defineScene('page-delete', async ({page, preview}) => {
   await openSamplePage({page, preview}, 'Roadmap');
   await selectFromMenu(page, 'Page menu', 'Delete');
+});
+
+defineScene('page-rename-confirmation', async ({page, preview}) => {
+  await openSamplePage({page, preview}, 'Lisbon');
+  await selectFromMenu(page, 'Page menu', 'Rename');
+  await waitForText(page, 'Also renamed');
+  await page.getByLabel('Page name').fill('Lisboa');
+  await pressButton(page, 'Rename');
+  await waitForText(page, 'Rename all');
 });

@@ -55,3 +55,8 @@ defineScene('pages-new', async ({page, preview}) => {
   await pressButton(page, 'Create');
   await waitForText(page, 'A page with this name exists');
 });
+
+defineTransientScene('pages-sort-menu', async ({page, preview}) => {
+  await openPages({page, preview});
+  await pressButton(page, 'Sort pages');
+});

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import range from 'lodash/range';
 
 import {
   openSampleGraph,
@@ -51,9 +52,11 @@ defineScene('settings', async ({page, preview}) => {
 });
 
 defineScene('settings-indexing', async ({page, preview}) => {
-  await openSampleGraph({page, preview});
-  await stallRequests(page, 'graphs/read', 'Suppliers');
-  await openSetting(page, 'Re-index graph');
+  const files = Object.fromEntries(range(600).map(index => [`pages/${index}.md`, '- Note\n']));
+  await stallRequests(page, 'graphs/read', 'pages/400.md');
+  await preview.open({files});
+  await openTab(page, 'Settings');
+  await waitForText(page, 'of 600');
 });
 
 defineScene('settings-journal-file-name', async ({page, preview}) => {
