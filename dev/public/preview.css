@@ -28,6 +28,8 @@ body {
   font-family: var(--system-font);
   height: 100%;
   margin: 0;
+  /* A sheet sets `hidden`, which would let focus scroll the whole screen out of its frame. */
+  overflow: clip !important;
   -webkit-font-smoothing: antialiased;
   -webkit-tap-highlight-color: transparent;
 }
