@@ -17,12 +17,19 @@ export function selectBlockEnd(block) {
   return selectBlock(block.key, getEditableText(block).length);
 }
 
-/** Returns the offset where typing continues the prose: before any final dates and properties. */
+/**
+ * Returns the offset where typing continues the block: before any final dates and properties, and
+ * before the line that closes a final code block or quote.
+ */
 export function findProseEnd(block) {
   const text = getEditableText(block);
   const {lines, kinds} = parseLayout(text, block);
-  const lineIndex = findLastIndex(kinds, kind => !isMetadataKind(kind));
-  return lineIndex === -1 ? text.length : lines.slice(0, lineIndex + 1).join('\n').length;
+  const lastIndex = findLastIndex(kinds, kind => !isMetadataKind(kind));
+  if (lastIndex === -1) {
+    return text.length;
+  }
+  const isCloser = kinds[lastIndex] === 'region' && kinds[lastIndex - 1] === 'region';
+  return lines.slice(0, isCloser ? lastIndex : lastIndex + 1).join('\n').length;
 }
 
 export function isEmptyBlock(block) {

@@ -83,6 +83,28 @@ test.each([
   expect(await readSavedFile()).toBe(text.replace('TODO a', 'TODO ab'));
 });
 
+test.each([
+  ['pages/a.md', '- p\n\t- ```\n\t  - x\n\t  k:: v\n\t  ```\n\t- b\n'],
+  ['pages/a.org', '* p\n** c\n  #+BEGIN_SRC\n* x\n  #+END_SRC\n** b\n'],
+])('repeated edits of its sibling leave the code block of %s as it is', async (path, text) => {
+  const {editor, editBlock, typeText, readSavedFile} = await openTestEditor({[path]: text});
+  for (const blockText of ['b', 'b!', 'b!!']) {
+    editBlock(blockText);
+    typeText('!');
+    editor.stopEditing();
+  }
+  expect(await readSavedFile()).toBe(text.replace(' b\n', ' b!!!\n'));
+});
+
+test('editing starts before the line that closes a quote', async () => {
+  const {editor, page, typeText, readSavedFile} = await openTestEditor({
+    'pages/a.md': '- #+BEGIN_QUOTE\n  a\n  #+END_QUOTE\n',
+  });
+  editor.startEditing(page, page.document.blocks[0].key);
+  typeText('b');
+  expect(await readSavedFile()).toBe('- #+BEGIN_QUOTE\n  ab\n  #+END_QUOTE\n');
+});
+
 describe('Backspace that joins nothing', () => {
   test('says so when both blocks have a value for one property', async () => {
     const {app, editor, editBlock} = await openTestEditor({
