@@ -1,5 +1,4 @@
-import {StyleSheet, View} from 'react-native';
-import {FlashList} from '@shopify/flash-list';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {observer} from 'mobx-react-lite';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useApp, useGraph} from '../../components/app_context';
@@ -100,7 +99,7 @@ export const PageVersionScreen = observer(function PageVersionScreen({navigation
   }
   return (
     <View style={styles.column}>
-      <FlashList
+      <FlatList
         data={version.blocks}
         keyExtractor={(_, position) => String(position)}
         renderItem={({item, index}) => (
