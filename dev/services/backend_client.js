@@ -3,16 +3,20 @@ import pLimit from 'p-limit';
 import {encodePath, validatePath} from '../../src/platform/file_paths';
 import {catchNotFound, FileError} from '../../src/storage/file_error';
 
+// Open developer tools copy a string body on the page's thread, but not a Blob.
+const MAX_STRING_BODY_LENGTH = 65536;
+
 async function fetchJson(url, options) {
   const response = await fetch(url, options);
   return response.json();
 }
 
 function postJson(url, value) {
+  const json = JSON.stringify(value);
   return fetchJson(url, {
     method: 'POST',
     headers: {'Content-Type': 'application/json'},
-    body: JSON.stringify(value),
+    body: json.length > MAX_STRING_BODY_LENGTH ? new Blob([json]) : json,
   });
 }
 
