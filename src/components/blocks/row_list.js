@@ -13,6 +13,9 @@ import {OutlineRow} from './outline_row';
 // Either count fills a screen: trailing rows, such as reference cards, are much higher than blocks.
 const INITIAL_ROW_COUNT = 20;
 const INITIAL_TRAILING_ROW_COUNT = 6;
+// In screens. A new block renders every mounted cell below it, so fewer stay mounted while editing.
+const WINDOW_SIZE = 5;
+const EDITING_WINDOW_SIZE = 3;
 const BOTTOM_PADDING = 64;
 // After a jump, the rows above the viewport change from their estimated to their real heights.
 const STEADY_POSITION = {minIndexForVisible: 0};
@@ -74,6 +77,7 @@ export const RowList = memo(function RowList({
         strictMode
         initialScrollIndex={initialScrollIndex}
         initialNumToRender={getInitialRowCount(rows)}
+        windowSize={editedRowIndex === -1 ? WINDOW_SIZE : EDITING_WINDOW_SIZE}
         maintainVisibleContentPosition={hasRevealedBlock ? STEADY_POSITION : undefined}
         drag={drag}
         inputRange={inputRange}

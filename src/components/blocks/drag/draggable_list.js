@@ -13,7 +13,6 @@ const UNREACHABLE_DISTANCE = 1e6;
 
 // In screens. The lifted row disappears when its cell leaves the rendered window, so the window
 // widens once a drag has scrolled the list by FAR_DRAG_DISTANCE points.
-const WINDOW_SIZE = 5;
 const FAR_DRAG_WINDOW_SIZE = 31;
 const FAR_DRAG_DISTANCE = 300;
 
@@ -33,6 +32,7 @@ export function DraggableList({
   drag,
   inputRange,
   renderRow,
+  windowSize,
   onScrollOffsetChange,
   ...listProps
 }) {
@@ -156,7 +156,7 @@ export function DraggableList({
           activationDistance={UNREACHABLE_DISTANCE}
           autoscrollThreshold={EDGE_SCROLL_DISTANCE}
           autoscrollSpeed={EDGE_SCROLL_STEP}
-          windowSize={isDraggingFar ? FAR_DRAG_WINDOW_SIZE : WINDOW_SIZE}
+          windowSize={isDraggingFar ? FAR_DRAG_WINDOW_SIZE : windowSize}
           containerStyle={styles.fill}
           style={styles.fill}
           {...listProps}
