@@ -1,4 +1,3 @@
-import {useEffect, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {CONTENT_COLUMN, MARGIN} from '../../theme/tokens';
 import {IndexingNotice} from './indexing_notice';
@@ -7,17 +6,13 @@ const INITIAL_ROW_COUNT = 14;
 const WINDOW_SCREEN_COUNT = 5;
 
 /**
- * A screen of a fixed search `field` above `rows`, each with a `key`, from the index. It scrolls to
- * the top when `scrollKey` changes. Other props go to the FlatList.
+ * A screen of a fixed search `field` above `rows`, each with a `key`, from the index. A new `listKey`
+ * starts a new list, which is at the top and first renders only one screen of rows. Other props go
+ * to the FlatList.
  *
  * FlashList does not fit here: it throws when `rows` shrinks before a row has reported its layout.
  */
-export function FilteredList({field, rows, scrollKey, ...listProps}) {
-  const listRef = useRef(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [scrollKey]);
-
+export function FilteredList({field, rows, listKey, ...listProps}) {
   return (
     <View style={styles.screen}>
       <View style={styles.header}>
@@ -25,7 +20,7 @@ export function FilteredList({field, rows, scrollKey, ...listProps}) {
         <IndexingNotice />
       </View>
       <FlatList
-        ref={listRef}
+        key={listKey}
         data={rows}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={WINDOW_SCREEN_COUNT}

@@ -10,6 +10,7 @@ import {Text} from '../common/text';
 const MAX_HEIGHT = MIN_TOUCH_SIZE * 3.75;
 const MAX_HEIGHT_RATIO = 0.2;
 const VISIBLE_ROW_COUNT = Math.ceil(MAX_HEIGHT / MIN_TOUCH_SIZE);
+const WINDOW_SCREEN_COUNT = 5;
 
 const renderRow = ({item}) => item;
 
@@ -57,6 +58,7 @@ export const SuggestionList = observer(function SuggestionList({
         data={rows}
         renderItem={renderRow}
         initialNumToRender={VISIBLE_ROW_COUNT}
+        windowSize={WINDOW_SCREEN_COUNT}
         ListEmptyComponent={
           <Text variant="metadata" color="secondaryText" style={styles.message}>
             {emptyMessage}

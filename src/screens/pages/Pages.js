@@ -98,7 +98,7 @@ export const PagesScreen = observer(function PagesScreen() {
           <SearchField label="Filter by name" value={filterText} onChangeText={setFilterText} />
         }
         rows={query.data?.rows ?? []}
-        scrollKey={query.data?.listKey}
+        listKey={query.data?.listKey}
         renderItem={renderRow}
         extraData={labelKey}
         ListEmptyComponent={<EmptyPageList query={query} title={filterText.trim()} />}

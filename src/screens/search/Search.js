@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {observer} from 'mobx-react-lite';
 import {useApp, useGraph} from '../../components/app_context';
@@ -17,7 +17,7 @@ import {createSearchRows} from '../../components/search/search_rows';
 import {MAX_RESULT_COUNT} from '../../database/search';
 import {MARGIN} from '../../theme/tokens';
 
-function SearchRow({row, onOpen}) {
+const SearchRow = memo(function SearchRow({row, onOpen}) {
   switch (row.type) {
     case 'page':
       return <PageResult page={row.page} terms={row.terms} onOpen={onOpen} />;
@@ -32,7 +32,7 @@ function SearchRow({row, onOpen}) {
         </Text>
       );
   }
-}
+});
 
 export const SearchScreen = observer(function SearchScreen({navigation}) {
   const {settings} = useApp();
@@ -67,10 +67,8 @@ export const SearchScreen = observer(function SearchScreen({navigation}) {
     [settings],
   );
   const shownText = data?.searchText;
-  const renderRow = useCallback(
-    ({item}) => <SearchRow row={item} onOpen={() => endSearch(shownText)} />,
-    [endSearch, shownText],
-  );
+  const handleOpen = useCallback(() => endSearch(shownText), [endSearch, shownText]);
+  const renderRow = ({item}) => <SearchRow row={item} onOpen={handleOpen} />;
 
   function repeatSearch(recentText) {
     setText(recentText);
@@ -111,7 +109,7 @@ export const SearchScreen = observer(function SearchScreen({navigation}) {
         />
       }
       rows={searchText === '' ? [] : rows}
-      scrollKey={shownText}
+      listKey={shownText}
       renderItem={renderRow}
       ListEmptyComponent={renderEmptyList()}
     />
