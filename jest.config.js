@@ -3,7 +3,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@op-engineering',
-  '@shopify',
   '@expo',
   'expo',
   'lucide-react-native',

@@ -9,8 +9,6 @@ const WINDOW_SCREEN_COUNT = 5;
  * A screen of a fixed search `field` above `rows`, each with a `key`, from the index. A new `listKey`
  * starts a new list, which is at the top and first renders only one screen of rows. Other props go
  * to the FlatList.
- *
- * FlashList does not fit here: it throws when `rows` shrinks before a row has reported its layout.
  */
 export function FilteredList({field, rows, listKey, ...listProps}) {
   return (
