@@ -14,3 +14,12 @@ require('react-native').TextInput.prototype.setSelection = jest.fn();
 
 // jest-expo's ImageLoader mock takes callbacks, but React Native now expects a promise from it.
 require('react-native').Image.getSize = (uri, onSuccess) => onSuccess(320, 240);
+
+// draggable-flatlist reads `InteractionManager`, whose deprecation notice no app code can avoid.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const {default: warnOnce} = jest.requireActual('react-native/Libraries/Utilities/warnOnce');
+  return {
+    __esModule: true,
+    default: (key, message) => key !== 'interaction-manager-deprecated' && warnOnce(key, message),
+  };
+});
