@@ -49,7 +49,7 @@ for (const {path, bullet, indent} of FORMATS) {
       const text = printTask('DOING Renew passport', OVERDUE_DATE);
       await openAgenda({page, preview}, {[path]: text});
       await getTask(page, 'Renew passport').click();
-      await expect(getTask(page, 'Renew passport')).toHaveAttribute('aria-checked', 'true');
+      await expect.poll(() => preview.readFile(path)).toContain('DONE Renew passport');
       await getButton(page, 'Undo').click();
       await expect.poll(() => preview.readFile(path)).toBe(text);
       await expect(getTask(page, 'Renew passport')).toHaveAttribute('aria-checked', 'mixed');
@@ -99,7 +99,7 @@ for (const {path, bullet, indent} of FORMATS) {
   });
 }
 
-test('a started task stays under the finger before it moves up', async ({page, preview}) => {
+test('a started task stays under the pointer before it moves up', async ({page, preview}) => {
   await openAgenda({page, preview}, {'pages/a.md': '- TODO First\n- TODO Second\n'});
   await getButton(page, 'No date, 2 tasks').click();
   const box = await getTask(page, 'Second').boundingBox();
