@@ -24,20 +24,20 @@ export function insertAtCaret(document, selection, subtrees, {zoomBlockKey}) {
   const index = findCaretIndex(document, selection);
   const block = blocks[index];
   const caretBlock = chooseCaretBlock(subtrees);
-  const insert = (targetBlocks, point) => ({
+  const insertAtPoint = (targetBlocks, point) => ({
     document: withBlocks(document, insertSubtrees(targetBlocks, subtrees, point, document)),
     selection: selectBlockEnd(caretBlock),
   });
 
   if (!block) {
-    return insert(blocks, {index: blocks.length, depth: 0});
+    return insertAtPoint(blocks, {index: blocks.length, depth: 0});
   }
   if (block.key === zoomBlockKey) {
-    return insert(blocks, {index: index + 1, depth: block.depth + 1});
+    return insertAtPoint(blocks, {index: index + 1, depth: block.depth + 1});
   }
   if (isEmptyBlock(block) && !hasChildren(blocks, index)) {
     const otherBlocks = removeRanges(blocks, [{start: index, end: index + 1}]);
-    return insert(otherBlocks, {index, depth: block.depth});
+    return insertAtPoint(otherBlocks, {index, depth: block.depth});
   }
-  return insert(blocks, {index: getSubtreeEnd(blocks, index), depth: block.depth});
+  return insertAtPoint(blocks, {index: getSubtreeEnd(blocks, index), depth: block.depth});
 }

@@ -69,7 +69,7 @@ async function pickFile() {
 }
 
 /** Deletes a picker's temporary copy. A gallery can return the user's original, which must stay. */
-async function discard(file) {
+async function discardFile(file) {
   const path = decodeFileUri(file.uri);
   const temporaryDirectories = [RNFS.CachesDirectoryPath, RNFS.TemporaryDirectoryPath];
   // On iOS the same directory appears both with and without the prefix /private.
@@ -79,4 +79,4 @@ async function discard(file) {
   }
 }
 
-export const pickers = {pickPhoto, pickFile, discard};
+export const pickers = {pickPhoto, pickFile, discard: discardFile};

@@ -21,15 +21,16 @@ export async function readRecord(privateFiles, directory, name) {
 
 /** Writes `record` atomically, and creates `directory` on first use. */
 export async function writeRecord(privateFiles, directory, name, record) {
-  const write = () => privateFiles.writeAtomic(`${directory}/${name}`, JSON.stringify(record));
+  const writeRecordFile = () =>
+    privateFiles.writeAtomic(`${directory}/${name}`, JSON.stringify(record));
   try {
-    await write();
+    await writeRecordFile();
   } catch (error) {
     if (error.code !== 'notFound') {
       throw error;
     }
     await privateFiles.createDirectory(directory);
-    await write();
+    await writeRecordFile();
   }
 }
 

@@ -115,7 +115,7 @@ export const Journals = types
       showTodayAndEarlierDays();
     }
 
-    async function refresh() {
+    async function refreshDays() {
       if (isStopped) {
         return;
       }
@@ -154,7 +154,7 @@ export const Journals = types
 
       watchTemplate: getDay => watchJournalTemplate(getParent(self), getDay),
 
-      refresh: () => runExclusively(refresh),
+      refresh: () => runExclusively(refreshDays),
 
       loadEarlierDays() {
         if (self.hasEarlierDays) {

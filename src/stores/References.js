@@ -23,18 +23,22 @@ async function findEmbeddedBlock(database, uuid, rowLimit) {
 
 /** The references to a page or a block, and the targets of embeds. src/database documents the results. */
 export const References = types.model('References').actions(self => {
-  const read = (...args) => getParent(self).index.read(...args);
+  const readIndex = (...args) => getParent(self).index.read(...args);
 
   return {
     listLinked(pageKey, {filters, limit}) {
-      return read(listLinkedReferences, pageKey, {filters, limit, config: getParent(self).config});
+      return readIndex(listLinkedReferences, pageKey, {
+        filters,
+        limit,
+        config: getParent(self).config,
+      });
     },
 
-    listForBlock: (uuid, {limit}) => read(listBlockReferences, uuid, {limit}),
+    listForBlock: (uuid, {limit}) => readIndex(listBlockReferences, uuid, {limit}),
 
-    listFilterOptions: pageKey => read(listFilterOptions, pageKey),
+    listFilterOptions: pageKey => readIndex(listFilterOptions, pageKey),
 
-    listUnlinked: (page, {limit}) => read(listUnlinkedReferences, page, {limit}),
+    listUnlinked: (page, {limit}) => readIndex(listUnlinkedReferences, page, {limit}),
 
     /** Links the block's mention of one of `titles`. Resolves with `{undo()}`, or null if it has none. */
     linkMention(locator, titles) {
@@ -44,8 +48,8 @@ export const References = types.model('References').actions(self => {
     /** Resolves with an excerpt of the embedded page or block, or with null when there is none. */
     async loadEmbed({kind, target}, rowLimit) {
       const excerpt = await (kind === 'page'
-        ? read(findEmbeddedPage, getPageKey(target, getParent(self).config), rowLimit)
-        : read(findEmbeddedBlock, target, rowLimit));
+        ? readIndex(findEmbeddedPage, getPageKey(target, getParent(self).config), rowLimit)
+        : readIndex(findEmbeddedBlock, target, rowLimit));
       return excerpt?.blocks.length > 0 ? excerpt : null;
     },
   };

@@ -26,13 +26,13 @@ export function createDocumentRegistry(getEnvironment) {
     return entryByPath.get(path);
   }
 
-  function acquire(path, options) {
+  function acquireDocument(path, options) {
     const entry = getEntry(path, options);
     entry.holderCount += 1;
     return entry.openDocument;
   }
 
-  function release(openDocument) {
+  function releaseDocument(openDocument) {
     const {path} = openDocument;
     const entry = entryByPath.get(path);
     entry.holderCount -= 1;
@@ -53,18 +53,18 @@ export function createDocumentRegistry(getEnvironment) {
 
   /** Holds the documents of `paths`, each current with its file, while `callback` runs. */
   async function withDocuments(paths, callback, options) {
-    const openDocuments = paths.map(path => acquire(path, options));
+    const openDocuments = paths.map(path => acquireDocument(path, options));
     try {
       await Promise.all(openDocuments.map(openDocument => openDocument.whenCurrent()));
       return await callback(openDocuments);
     } finally {
-      openDocuments.forEach(release);
+      openDocuments.forEach(releaseDocument);
     }
   }
 
   return {
-    acquire,
-    release,
+    acquire: acquireDocument,
+    release: releaseDocument,
     withDocuments,
     blockedDocuments,
     documentsWithDraft,

@@ -2,7 +2,7 @@
 export function createKeyedQueue() {
   const tailByKey = new Map();
 
-  function enqueue(key, task) {
+  function enqueueTask(key, task) {
     const result = (tailByKey.get(key) ?? Promise.resolve()).then(task);
     const removeTail = () => {
       if (tailByKey.get(key) === tail) {
@@ -20,5 +20,5 @@ export function createKeyedQueue() {
     }
   }
 
-  return {enqueue, waitUntilIdle};
+  return {enqueue: enqueueTask, waitUntilIdle};
 }

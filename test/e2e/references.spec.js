@@ -129,7 +129,7 @@ test('the linked references collapse under their heading', async ({page, preview
   await expect(page.getByTestId('reference')).toHaveCount(0);
 });
 
-test('a started task stays under the finger on the TODO page', async ({page, preview}) => {
+test('a started task stays under the pointer on the TODO page', async ({page, preview}) => {
   await openPage(page, preview, 'TODO', {'pages/a.md': '- TODO one\n- TODO two\n'});
   const checkbox = page.getByTestId('reference').getByRole('checkbox').first();
   await checkbox.click();

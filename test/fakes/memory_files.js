@@ -39,7 +39,7 @@ export function createMemoryFiles(initialTextByPath = {}) {
     return [...entries.keys()].filter(candidate => isSameOrInside(candidate, path));
   }
 
-  function remove(path) {
+  function removeEntry(path) {
     listPathsUnder(path).forEach(removedPath => entries.delete(removedPath));
   }
 
@@ -99,7 +99,7 @@ export function createMemoryFiles(initialTextByPath = {}) {
     },
     delete(path) {
       getEntry(path);
-      remove(path);
+      removeEntry(path);
     },
     copyIn(sourceUri, path) {
       if (entries.has(path)) {
@@ -119,7 +119,7 @@ export function createMemoryFiles(initialTextByPath = {}) {
     return operations[method](...args);
   }
 
-  function intercept(interceptor) {
+  function addInterceptor(interceptor) {
     interceptors.add(interceptor);
     return () => interceptors.delete(interceptor);
   }
@@ -157,13 +157,13 @@ export function createMemoryFiles(initialTextByPath = {}) {
       setText(path, '\uFFFD');
       entries.get(path).hasInvalidEncoding = true;
     },
-    remove,
+    remove: removeEntry,
 
     /** Awaits `interceptor({method, path})` before each call. Returns a function that ends this. */
-    intercept,
+    intercept: addInterceptor,
     /** Rejects calls of `method`, for `path` if given. Returns a function that ends this. */
     failCalls: (method, {path, code = 'ioFailure'} = {}) =>
-      intercept(call => {
+      addInterceptor(call => {
         if (call.method === method && (path === undefined || isSameOrInside(call.path, path))) {
           throw new FileError(code, call.path);
         }

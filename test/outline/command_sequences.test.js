@@ -82,7 +82,7 @@ function applySteps(initialDocument, steps, check) {
 
 const describeTree = ({blocks}) =>
   blocks.map(({depth, isPreamble, source}) => ({depth, isPreamble, source}));
-const reparse = document => parseDocument(printDocument(document), document.format);
+const parsePrintedText = document => parseDocument(printDocument(document), document.format);
 const listIds = ({blocks}) => blocks.flatMap(block => getBlockFields(block).id ?? []).sort();
 const listTexts = ({blocks}) => blocks.map(getEditableText).sort();
 const countWords = document => printDocument(document).split('§').length - 1;
@@ -103,7 +103,7 @@ describe.each(['markdown', 'org'])('random commands in %s', format => {
     assertAfterEachStep(
       irregularFile,
       createStepsArbitrary(ALL_COMMANDS, TYPED_TEXTS),
-      (_, after) => expect(describeTree(reparse(after))).toEqual(describeTree(after)),
+      (_, after) => expect(describeTree(parsePrintedText(after))).toEqual(describeTree(after)),
     );
   });
 
@@ -172,7 +172,9 @@ describe.each(['markdown', 'org'])('random commands in %s', format => {
 
     test('the target parses back to the same tree', () => {
       assertAfterTransfer((source, target, {targetDocument}) =>
-        expect(describeTree(reparse(targetDocument))).toEqual(describeTree(targetDocument)),
+        expect(describeTree(parsePrintedText(targetDocument))).toEqual(
+          describeTree(targetDocument),
+        ),
       );
     });
 

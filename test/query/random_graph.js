@@ -20,7 +20,7 @@ export const word = fc.constantFrom('kiln', 'Kiln', "it's", '50%', 'a_b', 'a - b
 export const propertyKey = fc.constantFrom('type', 'price');
 export const plainValue = fc.constantFrom('book', 'Book', '5', '40');
 
-const optional = arbitrary => fc.option(arbitrary, {freq: 2});
+const makeOptional = arbitrary => fc.option(arbitrary, {freq: 2});
 const property = fc.oneof(
   fc.record({key: propertyKey, value: plainValue}),
   fc.record({
@@ -35,8 +35,8 @@ const property = fc.oneof(
 const properties = fc.uniqueArray(property, {maxLength: 2, selector: ({key}) => key});
 const block = fc.record({
   depth: fc.nat(3),
-  marker: optional(marker),
-  priority: optional(priority),
+  marker: makeOptional(marker),
+  priority: makeOptional(priority),
   word,
   titles: fc.array(title, {maxLength: 2}),
   properties,

@@ -70,7 +70,7 @@ export function startProcess({graphFiles, privateFiles}) {
     .then(() => app.openGraph(GRAPH_NAME))
     .catch(() => {});
 
-  async function terminate() {
+  async function terminateProcess() {
     state.isTerminated = true;
     pendingCalls.forEach(call => call.fail());
     await started;
@@ -78,5 +78,5 @@ export function startProcess({graphFiles, privateFiles}) {
     jest.clearAllTimers();
   }
 
-  return {app, pendingCalls, state, terminate};
+  return {app, pendingCalls, state, terminate: terminateProcess};
 }

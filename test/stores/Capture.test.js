@@ -114,7 +114,7 @@ describe('adding the note', () => {
 });
 
 describe('after a relaunch', () => {
-  async function relaunch({app, services}) {
+  async function relaunchApp({app, services}) {
     await stopTestApp(app);
     return (await startTestApp(services)).capture;
   }
@@ -122,7 +122,7 @@ describe('after a relaunch', () => {
   test('an unconfirmed note is shown again', async () => {
     const testGraph = await openTestGraph();
     testGraph.app.capture.setText('glaze');
-    expect(await relaunch(testGraph)).toMatchObject({
+    expect(await relaunchApp(testGraph)).toMatchObject({
       text: 'glaze',
       requestedDestination: 'capture',
     });
@@ -131,6 +131,6 @@ describe('after a relaunch', () => {
   test('an added note is not shown again', async () => {
     const testGraph = await openTestGraph();
     await addNote(testGraph.app, 'glaze');
-    expect(await relaunch(testGraph)).toMatchObject({text: '', requestedDestination: null});
+    expect(await relaunchApp(testGraph)).toMatchObject({text: '', requestedDestination: null});
   });
 });

@@ -133,7 +133,7 @@ describe('an added block', () => {
     expect(graphFiles.listCalledPaths('writeAtomic')).toEqual([]);
   });
 
-  test('leaves an unwritten template in place when nothing is typed', async () => {
+  test('keeps an unwritten template when nothing is typed', async () => {
     const {editor, page} = await openText('');
     page.showProvisionalEdit(parseDocument('- Plan\n', 'markdown'));
     editor.addBlock(page);

@@ -11,7 +11,7 @@ const SELECTION_ACTIONS = {
   menu: BLOCK_MENU_ACTION,
 };
 
-/** What a screen reader offers in place of a block's tap, swipe and drag. */
+/** What a screen reader offers instead of a block's tap, swipe and drag. */
 export const ACCESSIBILITY_ACTIONS = [
   {name: 'edit', label: 'Edit'},
   {name: 'select', label: 'Select'},

@@ -57,7 +57,7 @@ function UnavailableBanner({openDocument, problem}) {
 function RemovedBanner({openDocument}) {
   const {documents} = useGraph();
   const runFileAction = useFileAction();
-  const restore = () =>
+  const restorePage = () =>
     runFileAction(() => documents.createFile(openDocument.path, openDocument.removedText), {
       failureMessage: 'Could not restore the page.',
     });
@@ -66,7 +66,7 @@ function RemovedBanner({openDocument}) {
       icon="missingFile"
       title="This page was deleted or renamed outside the app"
       message="Its last text is kept under Recently deleted in Settings."
-      actions={[{label: 'Restore', onPress: restore}]}
+      actions={[{label: 'Restore', onPress: restorePage}]}
     />
   );
 }

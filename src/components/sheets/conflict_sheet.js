@@ -64,14 +64,14 @@ export const ConflictSheet = observer(function ConflictSheet() {
     }
   }, [conflict, sheetRef]);
 
-  async function choose(resolveConflict) {
+  async function applyChoice(resolveConflict) {
     setBusy(true);
     await resolveConflict().catch(setError);
     setBusy(false);
   }
 
   const renderChoice = (label, resolveConflict, buttonProps) => (
-    <Button label={label} onPress={() => isBusy || choose(resolveConflict)} {...buttonProps} />
+    <Button label={label} onPress={() => isBusy || applyChoice(resolveConflict)} {...buttonProps} />
   );
   const secondaryProps = {variant: 'secondary', style: styles.secondaryButton};
   const hasFile = shownConflict?.text !== null;

@@ -50,7 +50,7 @@ export const PagePropertySheet = observer(function PagePropertySheet({
     [key, searchText],
   );
 
-  function save() {
+  function saveProperty() {
     setHasSubmitted(true);
     if (!keyError) {
       sheetRef.current.hide({key, value: value.trim()});
@@ -84,7 +84,7 @@ export const PagePropertySheet = observer(function PagePropertySheet({
         hint={isListProperty(key, config) ? 'Separate pages with commas' : null}
         autoCapitalize="none"
         returnKeyType="done"
-        onSubmitEditing={save}
+        onSubmitEditing={saveProperty}
       />
       <SuggestedTexts
         texts={values.data}
@@ -98,7 +98,7 @@ export const PagePropertySheet = observer(function PagePropertySheet({
           onPress={() => sheetRef.current.hide(null)}
           style={styles.action}
         />
-        <Button label="Save" onPress={save} style={styles.action} />
+        <Button label="Save" onPress={saveProperty} style={styles.action} />
       </View>
       {property && (
         <Button

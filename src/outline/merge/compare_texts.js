@@ -27,8 +27,8 @@ function appendSpan(spans, tokens, isHighlighted) {
 export function compareWords(firstText, secondText) {
   const first = [];
   const second = [];
-  const tokenize = text => text.slice(0, MAX_COMPARED_LENGTH).match(TOKEN_PATTERN) ?? [];
-  const parts = diffComm(tokenize(firstText), tokenize(secondText));
+  const tokenizeText = text => text.slice(0, MAX_COMPARED_LENGTH).match(TOKEN_PATTERN) ?? [];
+  const parts = diffComm(tokenizeText(firstText), tokenizeText(secondText));
   parts.forEach(({common, buffer1, buffer2}, index) => {
     const isBetweenChanges = index > 0 && index < parts.length - 1 && common?.join('') === ' ';
     const isHighlighted = !common || isBetweenChanges;

@@ -5,11 +5,11 @@ import {diffIndices} from 'node-diff3';
 /** Returns the differing ranges of two item lists as `{start, first, second}`; `start` is in `first`. */
 export function diffItems(firstItems, secondItems) {
   const getSignatures = items => items.map(item => item.signature);
-  const slice = (items, [start, length]) => items.slice(start, start + length);
+  const sliceRange = (items, [start, length]) => items.slice(start, start + length);
   return diffIndices(getSignatures(firstItems), getSignatures(secondItems)).map(hunk => ({
     start: hunk.buffer1[0],
-    first: slice(firstItems, hunk.buffer1),
-    second: slice(secondItems, hunk.buffer2),
+    first: sliceRange(firstItems, hunk.buffer1),
+    second: sliceRange(secondItems, hunk.buffer2),
   }));
 }
 

@@ -73,7 +73,7 @@ export const PageVersionScreen = observer(function PageVersionScreen({navigation
     reload,
   } = useIndexQuery(() => loadVersion(graph, {path, name}), [path, name]);
 
-  async function restore() {
+  async function restoreVersion() {
     const isRestored = await runFileAction(() => graph.documents.restoreFile(path, version.text), {
       successMessage: `Restored “${version.title}”`,
       failureMessage: 'Could not restore the page.',
@@ -87,7 +87,7 @@ export const PageVersionScreen = observer(function PageVersionScreen({navigation
     <HeaderTextButton
       label="Restore"
       isDisabled={!version || version.isCurrent}
-      onPress={restore}
+      onPress={restoreVersion}
     />,
   );
 

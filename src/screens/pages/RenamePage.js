@@ -82,7 +82,7 @@ export const RenamePageScreen = observer(function RenamePageScreen({navigation, 
     }
   }
 
-  function submit() {
+  function submitTitle() {
     if (canSubmit && otherPages.length > 0) {
       setStep('confirming');
     } else if (canSubmit) {
@@ -100,7 +100,9 @@ export const RenamePageScreen = observer(function RenamePageScreen({navigation, 
   }
 
   useHeaderRight(
-    !pendingPages && <HeaderTextButton label="Rename" isDisabled={!canSubmit} onPress={submit} />,
+    !pendingPages && (
+      <HeaderTextButton label="Rename" isDisabled={!canSubmit} onPress={submitTitle} />
+    ),
   );
 
   if (pendingPages) {
@@ -125,7 +127,7 @@ export const RenamePageScreen = observer(function RenamePageScreen({navigation, 
           setText(newText);
           setError(null);
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitTitle}
       />
       {scope ? (
         <RenameSummary

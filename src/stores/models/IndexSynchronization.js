@@ -47,7 +47,7 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
   function reopenIndexer({isRebuild}) {
     openIndexer({isRebuild});
     self.setState({isComplete: false, progress: null, error: null});
-    return synchronize();
+    return synchronizeIndex();
   }
 
   /** Runs `operation(indexer)`, and runs it again if the database is replaced or found corrupt. */
@@ -109,7 +109,7 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
     setStateIfOpen({error, isComplete: false, progress: null});
   }
 
-  function synchronize() {
+  function synchronizeIndex() {
     clearTimeout(startTimer);
     setStateIfOpen({isSynchronizing: true});
     queuedSynchronization ??= runExclusively(async () => {
@@ -124,7 +124,7 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
     return queuedSynchronization;
   }
 
-  function update(change) {
+  function applyChange(change) {
     return runOperation(usedIndexer => {
       const write = usedIndexer.update(change);
       if (write !== latestUpdate?.write) {
@@ -136,7 +136,7 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
 
   return {
     start() {
-      startTimer = setTimeout(synchronize, START_DELAY_MILLISECONDS);
+      startTimer = setTimeout(synchronizeIndex, START_DELAY_MILLISECONDS);
       stopWatchingConfig = reaction(
         () => getIndexSignature(getParent(self).config),
         () => reopenIndexer({isRebuild: false}),
@@ -153,7 +153,7 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
     },
 
     /** Indexes what changed on disk before this call. Never rejects: a failure sets `error`. */
-    synchronize,
+    synchronize: synchronizeIndex,
 
     /** Discards the database and indexes every file again. Never rejects. */
     rebuild() {
@@ -164,12 +164,12 @@ export const IndexSynchronization = IndexState.named('IndexSynchronization').act
     /** Indexes a `document` that the app has just written or read. Never rejects. */
     async updateFile(path, document, metadata) {
       if (isPagePath(path, getParent(self).config)) {
-        await update({...createPageEntry(path, metadata), document});
+        await applyChange({...createPageEntry(path, metadata), document});
       }
     },
 
     removeFile(path) {
-      return update({path, isRemoved: true});
+      return applyChange({path, isRemoved: true});
     },
 
     /**

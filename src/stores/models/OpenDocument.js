@@ -31,14 +31,14 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
   }))
   .actions(self => {
     const {files, queue, undoStack, listDocuments, takeUnsavedEdit} = getEnv(self);
-    const enqueue = task => queue.enqueue(self.path, task);
+    const enqueueTask = task => queue.enqueue(self.path, task);
     const scheduleSave = debounce(() => self.flush(), SAVE_DELAY_MS, {maxWait: MAX_SAVE_DELAY_MS});
     const scheduleRetry = debounce(() => self.flush(), RETRY_DELAY_MS);
     let loadPromise;
     let lastMoveStored = null;
     let isClosed = false;
 
-    async function load() {
+    async function loadContent() {
       const unsavedEdit = await takeUnsavedEdit(self.path);
       if (unsavedEdit) {
         self.restoreUnsavedEdit(unsavedEdit);
@@ -61,7 +61,7 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
       const awaitedMove = lastMoveStored;
       await awaitedMove;
       await Promise.all(self.destinations.map(destination => destination.flush()));
-      const hasRun = await enqueue(async () => {
+      const hasRun = await enqueueTask(async () => {
         if (lastMoveStored !== awaitedMove) {
           return false;
         }
@@ -74,13 +74,13 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
     }
 
     async function resolveConflict(getText) {
-      await enqueue(() => self.endConflict(getText));
+      await enqueueTask(() => self.endConflict(getText));
       await self.flush();
     }
 
     return {
       afterCreate() {
-        loadPromise = enqueue(load);
+        loadPromise = enqueueTask(loadContent);
         reaction(
           () => [self.editCount, self.conflict],
           () => scheduleSave(),
@@ -102,11 +102,11 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
       },
 
       /** Reads the file, then reloads or reports a conflict if it changed. */
-      checkOutsideChange: options => enqueue(() => self.readFile(options)),
+      checkOutsideChange: options => enqueueTask(() => self.readFile(options)),
 
       /** Like `checkOutsideChange`, but skips the read when mtime and size are unchanged. */
       checkMetadata: () =>
-        enqueue(async () => {
+        enqueueTask(async () => {
           if (!(await hasSameMetadata())) {
             await self.readFile();
           }
@@ -134,7 +134,7 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
             self.reloadCount === reloadCount ? self.baseFile.text : unsavedEdit.baseText;
           return self.storeUnsavedRecord({...unsavedEdit, baseText});
         }
-        return () => enqueue(storeEdit).catch(noop);
+        return () => enqueueTask(storeEdit).catch(noop);
       },
 
       /** Holds saves back until the promise `moveStored` resolves. */

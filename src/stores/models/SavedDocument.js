@@ -78,7 +78,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
       self.problem = problem;
     }
 
-    function reload(file) {
+    function reloadFile(file) {
       self.removedText = file.text === null ? self.baseFile.text : null;
       self.loadText(file.text);
       markSaved(file, self.editCount);
@@ -96,7 +96,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
       }
     }
 
-    function reconcile(file) {
+    function reconcileFile(file) {
       const hasOwnChanges = self.hasUnsavedEdits && self.getPendingText() !== self.baseFile.text;
       if (file.problem) {
         if (!hasOwnChanges) {
@@ -106,7 +106,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
         self.baseFile = file;
         self.conflict = null;
       } else if (!hasOwnChanges) {
-        reload(file);
+        reloadFile(file);
       } else if (file.text === self.getPendingText()) {
         markSaved(file, self.editCount);
       } else if (findDocumentProblem(parseDocument(file.text ?? '', self.document.format))) {
@@ -117,7 +117,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
       }
     }
 
-    const write = flow(function* (revision, text, editCount) {
+    const writeRevision = flow(function* (revision, text, editCount) {
       const problem = findDocumentProblem(revision.document);
       if (problem) {
         throw new FileError(problem, path);
@@ -130,7 +130,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
         self.removedText = null;
         updateIndex(path, revision.document, file);
       } else {
-        reconcile(file);
+        reconcileFile(file);
       }
     });
 
@@ -163,7 +163,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
       /** Reads the file and reconciles with it. `isOwnChange` marks a change made by this app. */
       readFile: flow(function* ({isOwnChange = false} = {}) {
         const hadFile = self.existsOnDisk;
-        reconcile(yield readPageText(files, path));
+        reconcileFile(yield readPageText(files, path));
         if (isOwnChange) {
           self.removedText = null;
         } else if (hadFile && self.removedText !== null) {
@@ -179,13 +179,13 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
         const text = self.hasUnsavedEdits ? printRevision(revision) : self.baseFile.text;
         const isChanged = text !== self.baseFile.text;
         if (self.conflict) {
-          reconcile(yield readPageText(files, path));
+          reconcileFile(yield readPageText(files, path));
         } else if (!isChanged) {
           markSaved(self.baseFile, editCount);
         }
         if (self.savedEditCount < editCount && !self.conflict && self.destinations.length === 0) {
           try {
-            yield write(revision, text, editCount);
+            yield writeRevision(revision, text, editCount);
           } catch (error) {
             self.saveError = error;
           }
@@ -213,7 +213,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
           yield history.saveVersion({path, text: mine, reason: 'conflictMine'});
         }
         const text = getText({base: self.baseFile.text, mine, theirs: file.text});
-        reload(file);
+        reloadFile(file);
         self.removedText = null;
         if (text !== file.text) {
           self.loadText(text);

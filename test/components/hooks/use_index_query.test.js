@@ -7,13 +7,13 @@ import {createGate} from '../../support/index_helpers';
 
 async function renderQuery(loadResult, navigation) {
   const graph = {index: observable({revision: 0})};
-  const wrapper = ({children}) => (
+  const GraphProvider = ({children}) => (
     <GraphContext value={graph}>
       <NavigationContext value={navigation}>{children}</NavigationContext>
     </GraphContext>
   );
   const hook = renderHook(text => useIndexQuery(() => loadResult(text), [text]), {
-    wrapper,
+    wrapper: GraphProvider,
     initialProps: 'a',
   });
   await act(async () => {});

@@ -81,22 +81,22 @@ test('respells the tags of an Org headline as inline tags', () => {
 });
 
 describe('splitAtWidgets', () => {
-  const split = text => splitAtWidgets(parseInlineMarkup(text, 'markdown'));
+  const splitText = text => splitAtWidgets(parseInlineMarkup(text, 'markdown'));
 
   test.each([
     ['{{embed [[Rome]]}}', {type: 'embed', target: {kind: 'page', target: 'Rome'}}],
     ['{{query (and [[a, b]] "c")}}', {type: 'query', queryText: '(and [[a, b]] "c")'}],
     ['{{vimeo 123}}', {type: 'video', macroName: 'vimeo', argument: '123'}],
   ])('makes a widget of %s', (text, widget) => {
-    expect(split(text)).toEqual([{widget}]);
+    expect(splitText(text)).toEqual([{widget}]);
   });
 
   test('trims the text on both sides of a widget', () => {
-    const runs = split('a\n![](x.png)\nb').map(({inlineNodes = []}) => printNodes(inlineNodes));
+    const runs = splitText('a\n![](x.png)\nb').map(({inlineNodes = []}) => printNodes(inlineNodes));
     expect(runs).toEqual(['a', '', 'b']);
   });
 
   test('leaves an embed of plain text inline', () => {
-    expect(printNodes(split('{{embed x}}')[0].inlineNodes)).toBe('<macro embed>{{embed x}}</>');
+    expect(printNodes(splitText('{{embed x}}')[0].inlineNodes)).toBe('<macro embed>{{embed x}}</>');
   });
 });

@@ -53,7 +53,7 @@ export class BlockDrag {
     return row;
   }
 
-  /** `offsetX` is the finger's horizontal distance from where the drag began. */
+  /** `offsetX` is the pointer's horizontal distance from where the drag began. */
   move(offsetX, offsetY) {
     const {rowLayouts} = this;
     const index = rowLayouts.findIndexAt(offsetY);

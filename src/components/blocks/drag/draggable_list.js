@@ -40,14 +40,14 @@ export function DraggableList({
   const [isDraggingFar, setIsDraggingFar] = useState(false);
   const [liftCounts, setLiftCounts] = useState({});
   const liftFunctions = useRef(new Map());
-  const finger = useRef(null);
+  const pointer = useRef(null);
   const liftScrollOffset = useRef(0);
   const swipeRef = useRef();
 
-  const reportFinger = useCallback(
+  const reportPointer = useCallback(
     scrollOffset => {
-      if (finger.current) {
-        drag.move(finger.current.translationX, finger.current.y + scrollOffset);
+      if (pointer.current) {
+        drag.move(pointer.current.translationX, pointer.current.y + scrollOffset);
         if (Math.abs(scrollOffset - liftScrollOffset.current) > FAR_DRAG_DISTANCE) {
           setIsDraggingFar(true);
         }
@@ -65,11 +65,11 @@ export function DraggableList({
       const offsetY = y + scrollOffset.get();
       const row = drag.begin(offsetY);
       if (row) {
-        finger.current = {translationX: 0, y};
+        pointer.current = {translationX: 0, y};
         touchTranslate.set(0);
         isTouchActiveNative.set(true);
         liftFunctions.current.get(row.key)?.();
-        // With no size, the cell pushes no row aside, and the finger alone decides edge scrolling.
+        // With no size, the cell pushes no row aside, and the pointer alone decides edge scrolling.
         activeCellSize.set(0);
         activeCellOffset.set(offsetY);
         liftScrollOffset.current = scrollOffset.get();
@@ -77,16 +77,16 @@ export function DraggableList({
     }
 
     function moveDrag(event) {
-      if (finger.current) {
-        finger.current = event;
-        reportFinger(scrollOffset.get());
+      if (pointer.current) {
+        pointer.current = event;
+        reportPointer(scrollOffset.get());
       }
     }
 
     function endDrag(isDropped) {
-      if (finger.current) {
+      if (pointer.current) {
         const {key} = drag.row;
-        finger.current = null;
+        pointer.current = null;
         drag.end(isDropped);
         // The list ends its drag when a key changes, and the new cell has no leftover translation.
         setLiftCounts(counts => ({...counts, [key]: (counts[key] ?? 0) + 1}));
@@ -124,7 +124,7 @@ export function DraggableList({
       .onTouchesDown(failInsideInput)
       .onStart(({y}) => scheduleOnRN(toggleSelectionAt, y + scrollOffset.get()));
     return Gesture.Race(longPressPan, swipe);
-  }, [listValues, drag, inputRange, reportFinger]);
+  }, [listValues, drag, inputRange, reportPointer]);
 
   const items = useMemo(
     () => rows.map(row => (liftCounts[row.key] ? {...row, liftCount: liftCounts[row.key]} : row)),
@@ -150,7 +150,7 @@ export function DraggableList({
           onAnimValInit={setListValues}
           onScrollOffsetChange={scrollOffset => {
             onScrollOffsetChange(scrollOffset);
-            reportFinger(scrollOffset);
+            reportPointer(scrollOffset);
           }}
           simultaneousHandlers={swipeRef}
           activationDistance={UNREACHABLE_DISTANCE}

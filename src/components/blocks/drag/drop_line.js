@@ -7,7 +7,7 @@ import {BULLET_CENTER, getIndentOffset, useOutlineWidth} from '../row_geometry';
 
 const RING_SIZE = 10;
 
-/** Marks where the dragged blocks would land, with a ring in the place of their bullet. */
+/** Marks where the dragged blocks would land, with a ring at the position of their bullet. */
 export const DropLine = observer(function DropLine() {
   const styles = useStyles();
   const {drag, rowLayouts} = useOutline();

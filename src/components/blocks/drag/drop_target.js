@@ -26,7 +26,7 @@ export function isDraggableRow(row) {
 
 /**
  * Returns where the rows of `draggedKeys` would land in the gap before `rows[gapIndex]`, after the
- * finger moved `offsetX` from `draggedRow`: `{gapIndex, depth, previousRow}`, with `depth` as
+ * pointer moved `offsetX` from `draggedRow`: `{gapIndex, depth, previousRow}`, with `depth` as
  * displayed. Returns null inside a dragged subtree and in a page that cannot be edited.
  */
 export function findDropTarget(rows, {gapIndex, offsetX, draggedRow, draggedKeys}) {

@@ -10,32 +10,32 @@ export function createBackspaceDetector(onBackspaceAtStart) {
   let unpairedEvent = null;
   let timeout = null;
 
-  function cancel() {
+  function cancelDetection() {
     clearTimeout(timeout);
     unpairedEvent = null;
   }
 
-  function settle() {
+  function evaluateEvents() {
     const isBackspaceAtStart = unpairedEvent?.isBackspaceAtStart;
-    cancel();
+    cancelDetection();
     if (isBackspaceAtStart) {
       onBackspaceAtStart();
     }
   }
 
-  function record(event) {
+  function recordEvent(event) {
     if (unpairedEvent !== null && unpairedEvent.type !== event.type) {
-      cancel();
+      cancelDetection();
       return;
     }
-    settle();
+    evaluateEvents();
     unpairedEvent = event;
-    timeout = setTimeout(settle, PAIRING_TIMEOUT_MS);
+    timeout = setTimeout(evaluateEvents, PAIRING_TIMEOUT_MS);
   }
 
   return {
-    recordKey: isBackspaceAtStart => record({type: 'key', isBackspaceAtStart}),
-    recordTextChange: () => record({type: 'change'}),
-    cancel,
+    recordKey: isBackspaceAtStart => recordEvent({type: 'key', isBackspaceAtStart}),
+    recordTextChange: () => recordEvent({type: 'change'}),
+    cancel: cancelDetection,
   };
 }
