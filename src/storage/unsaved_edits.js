@@ -1,8 +1,8 @@
 import {deleteRecord, getPathId, listRecords, readRecord, writeRecord} from './private_records';
 
 // Edits that could not be written, kept across restarts. A record is
-// `{version, path, baseText, text, moves: [{destinationPath, beforeText, afterText}]}`; a null text
-// stands for no file.
+// `{version, path, baseText, restoredTexts, text, moves}`, and a move is
+// `{destinationPath, beforeText, afterText}`. A null text stands for no file.
 
 const DIRECTORY = 'unsaved';
 const FORMAT_VERSION = 1;

@@ -73,6 +73,14 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
       }
     }
 
+    /** Merges one run's edits at a time, which is right whichever run's text reached the file. */
+    function mergeOwnEdits({base, mine, theirs}) {
+      const texts = [base, ...self.restoredTexts, mine];
+      const mergeRun = (mergedText, text, index) =>
+        mergeTexts({base: texts[index], mine: text, theirs: mergedText}, self.document.format);
+      return texts.slice(1).reduce(mergeRun, theirs);
+    }
+
     async function resolveConflict(getText) {
       await enqueueTask(() => self.endConflict(getText));
       await self.flush();
@@ -113,7 +121,7 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
         }),
 
       keepMine: () => resolveConflict(({mine}) => mine),
-      keepBoth: () => resolveConflict(texts => mergeTexts(texts, self.document.format)),
+      keepBoth: () => resolveConflict(mergeOwnEdits),
 
       /** Discards the unsaved edits. Blocks that were moved here return to their pages first. */
       async keepTheirs() {
@@ -130,9 +138,9 @@ export const OpenDocument = SavedDocument.named('OpenDocument')
         const {reloadCount} = self;
         function storeEdit() {
           // A write that was in progress gives the text a newer base; text from outside does not.
-          const baseText =
-            self.reloadCount === reloadCount ? self.baseFile.text : unsavedEdit.baseText;
-          return self.storeUnsavedRecord({...unsavedEdit, baseText});
+          const {baseText, restoredTexts} =
+            self.reloadCount === reloadCount ? self.getUnsavedEdit(unsavedEdit.text) : unsavedEdit;
+          return self.storeUnsavedRecord({...unsavedEdit, baseText, restoredTexts});
         }
         return () => enqueueTask(storeEdit).catch(noop);
       },

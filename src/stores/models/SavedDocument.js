@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import last from 'lodash/last';
 import noop from 'lodash/noop';
 import {flow, getEnv} from 'mobx-state-tree';
 
@@ -24,6 +25,11 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
     state: 'loading',
     problem: null,
     baseFile: {text: null},
+    /**
+     * The unsaved texts with which earlier runs ended, oldest first. A run can end between writing
+     * the file and removing its record, so the file may derive from one of them instead of the base.
+     */
+    restoredTexts: [],
     savedEditCount: 0,
     reloadCount: 0,
     saveError: null,
@@ -55,7 +61,8 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
         destinationPath: destination.path,
         ...texts,
       }));
-      return {path: self.path, baseText: self.baseFile.text, text, moves};
+      const {path, baseFile, restoredTexts} = self;
+      return {path, baseText: baseFile.text, restoredTexts, text, moves};
     },
   }))
   .actions(self => {
@@ -66,6 +73,7 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
 
     function markSaved(file, editCount) {
       self.baseFile = file;
+      self.restoredTexts = [];
       self.savedEditCount = editCount;
       self.saveError = null;
       self.conflict = null;
@@ -97,7 +105,9 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
     }
 
     function reconcileFile(file) {
-      const hasOwnChanges = self.hasUnsavedEdits && self.getPendingText() !== self.baseFile.text;
+      const hasOwnChanges =
+        self.hasUnsavedEdits &&
+        [...self.restoredTexts, self.getPendingText()].some(text => text !== self.baseFile.text);
       if (file.problem) {
         if (!hasOwnChanges) {
           markUnavailable(file.problem);
@@ -155,6 +165,9 @@ export const SavedDocument = DocumentContent.named('SavedDocument')
       restoreUnsavedEdit(unsavedEdit) {
         self.loadText(unsavedEdit.text);
         self.baseFile = {text: unsavedEdit.baseText};
+        const {restoredTexts, text} = unsavedEdit;
+        self.restoredTexts =
+          last(restoredTexts) === text ? restoredTexts : [...restoredTexts, text];
         self.state = 'ready';
         self.editCount += 1;
         storedEdit = unsavedEdit;

@@ -1,4 +1,5 @@
 import {printDocument} from '../../../src/format/document';
+import {appendBlock} from '../../../src/outline/append_block';
 import {
   loadDocument,
   openTestPage,
@@ -155,6 +156,18 @@ describe('with unsaved edits', () => {
     writePage('- third\n');
     await page.keepMine();
     expect(page.conflict.text).toBe('- third\n');
+  });
+
+  test('Keep both keeps a block that is added again after its removal reached the file', async () => {
+    const testPage = await openTestPage('- a\n');
+    testPage.failWrites();
+    testPage.typeInBlock(0, 'b');
+    const graph = await restartApp(testPage, () => testPage.writePage('- b\n- theirs\n'));
+    const page = await loadDocument(graph, PAGE_PATH);
+    const {document} = appendBlock(page.document, null, {text: 'a'});
+    graph.documents.applyEdit([{openDocument: page, document}]);
+    await page.keepBoth();
+    expect(printDocument(page.document)).toMatch(/^- a$/m);
   });
 
   test('a conflict survives a restart', async () => {
