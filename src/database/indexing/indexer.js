@@ -9,7 +9,7 @@ import {forEachInSlices} from '../../utils/time_slicer';
 import {findChangedFiles, takeBatch} from './changed_files';
 import {writeChanges} from './write_changes';
 
-const MAX_CONCURRENT_READS = 8;
+const MAX_CONCURRENT_READS = 32;
 
 /**
  * Returns the file name of `path` without its extension, escapes and ASCII punctuation. The names
